@@ -1,0 +1,67 @@
+import { existsSync, readdirSync } from "node:fs";
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+// A layer imports only from its own row and the rows below it.
+const LAYERS = [
+  ["navigation"],
+  ["scenes"],
+  ["components"],
+  ["context", "hooks"],
+  ["platform", "theme", "i18n"],
+  ["services"],
+  ["database"],
+  ["entities"],
+];
+const REACT_FREE = ["services", "database", "entities"];
+const TESTS = ["**/*.test.js", "**/test/**"];
+
+const noClimbing = { regex: "^\\.\\./", message: "Use @/ to leave a folder, so that the direction can be checked." };
+const noReact = {
+  regex: "^(react$|react-native($|-(?!uuid))|expo($|-)|@react-|@tanstack/)",
+  message: "This layer is handed its platform, so that it also runs in Node.",
+};
+
+function restrictImports(folder, layer, ...more) {
+  const row = LAYERS.findIndex((names) => names.includes(layer));
+  const above = LAYERS.slice(0, row).flat();
+  const patterns = [noClimbing, ...more];
+  if (above.length) patterns.push({ regex: `^@/(${above.join("|")})(/|$)`, message: `${layer} may not import from a layer above it.` });
+  if (REACT_FREE.includes(layer)) patterns.push(noReact);
+  return { files: [`app/src/${folder}/**`], ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+const scenesFolder = new URL("app/src/scenes", import.meta.url);
+const scenes = existsSync(scenesFolder) ? readdirSync(scenesFolder) : [];
+
+export default defineConfig([
+  globalIgnores(["build", "dist", "data", "app/android", "app/ios", "**/.expo"]),
+  { files: ["**/*.{js,cjs,mjs}"], extends: [js.configs.recommended] },
+  { files: ["**/*.{js,cjs,mjs}"], ignores: ["app/src/**", "core/src/**"], languageOptions: { globals: globals.node } },
+  { files: ["core/src/**"], languageOptions: { globals: globals["shared-node-browser"] } },
+  { files: ["browser-tests/**"], languageOptions: { globals: globals.browser } },
+  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ["app/**/*.js"],
+    extends: [expo],
+    settings: { react: { version: "19" } },
+    // Metro and Jest resolve imports; these rules would parse every library to do it again.
+    rules: Object.fromEntries(
+      ["no-unresolved", "namespace", "named", "default", "export", "no-named-as-default", "no-named-as-default-member"].map((rule) => [
+        `import/${rule}`,
+        "off",
+      ]),
+    ),
+  },
+  { files: ["**/*.{js,cjs,mjs}"], rules: { "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }] } },
+  ...LAYERS.flat().map((layer) => restrictImports(layer, layer)),
+  ...scenes.map((scene) =>
+    restrictImports(`scenes/${scene}`, "scenes", { regex: `^@/scenes/(?!${scene}/)`, message: "Scenes don't import each other." }),
+  ),
+  {
+    files: ["core/src/**", "api/src/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: [{ regex: "^@/|/app/|@els/app", message: "Only the app imports the app." }] }] },
+  },
+]);

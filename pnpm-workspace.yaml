@@ -1,0 +1,15 @@
+packages:
+  - app
+  - api
+  - core
+
+# Lets `pnpm start` and `pnpm test` work in a fresh clone.
+verifyDepsBeforeRun: install
+
+onlyBuiltDependencies:
+  - better-sqlite3
+
+# Newer releases of these two need Node 22.
+overrides:
+  eslint-plugin-expo: 1.1.0
+  xml2js>sax: ^1.4.1
