@@ -1,0 +1,19 @@
+import { SETTINGS_SCHEMA } from "./schema/settings";
+
+/** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
+export const MIGRATIONS = [(tx) => tx.exec([SETTINGS_SCHEMA].join("\n"))];
+
+export class NewerDatabaseError extends Error {
+  name = "NewerDatabaseError";
+}
+
+export async function migrate(db, migrations = MIGRATIONS) {
+  const { user_version: stored } = await db.first("PRAGMA user_version");
+  if (stored > migrations.length) throw new NewerDatabaseError(`The database has format ${stored}; this release reads up to ${migrations.length}.`);
+  for (let version = stored; version < migrations.length; version++) {
+    await db.write([], async (tx) => {
+      await migrations[version](tx);
+      await tx.exec(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+}
