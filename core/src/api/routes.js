@@ -1,0 +1,2 @@
+/** Every route by name. The server mounts and validates from this table, the app calls from it, and OpenAPI is made from it. */
+export const routes = {};
