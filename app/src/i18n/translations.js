@@ -1,0 +1,18 @@
+import common from "./texts/common";
+import consent from "./texts/consent";
+import feedback from "./texts/feedback";
+import onboarding from "./texts/onboarding";
+import settings from "./texts/settings";
+
+// Each area's file holds both languages, so that a text and its translation change together.
+const AREAS = {
+  common,
+  consent,
+  feedback,
+  onboarding,
+  settings,
+};
+
+const inLanguage = (language) => Object.fromEntries(Object.entries(AREAS).map(([area, texts]) => [area, texts[language]]));
+
+export const TRANSLATIONS = { de: inLanguage("de"), en: inLanguage("en") };
