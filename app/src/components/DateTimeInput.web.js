@@ -1,0 +1,35 @@
+import dayjs from "dayjs";
+import { useState } from "react";
+import { useTheme } from "react-native-paper";
+import { useInputStyle } from "./Field";
+
+const PATTERNS = { date: "YYYY-MM-DD", time: "HH:mm" };
+
+export function DateTimeInput({ label, mode, value, min, max, onChange }) {
+  const style = { ...useInputStyle(), boxSizing: "border-box", width: "100%", colorScheme: useTheme().dark ? "dark" : "light" };
+  // A half-typed date stays in the field without becoming the value.
+  const [typed, setTyped] = useState(null);
+  const part = (ms, name = mode) => dayjs(ms).format(PATTERNS[name]);
+  const limit = (ms) => (ms === undefined || mode === "time" ? undefined : part(ms));
+
+  function change({ target }) {
+    const complete = target.value !== "" && target.validity.valid;
+    setTyped(complete ? null : target.value);
+    if (!complete) return;
+    const parts = { date: part(value, "date"), time: part(value, "time"), [mode]: target.value };
+    onChange(dayjs(`${parts.date}T${parts.time}`).valueOf());
+  }
+
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={typed ?? part(value)}
+      min={limit(min ?? "2000-01-01")}
+      max={limit(max ?? "2999-12-31")}
+      onChange={change}
+      onBlur={() => setTyped(null)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useMemo, useState } from "react";
+import { Snackbar } from "react-native-paper";
+import { useWording } from "@/context/AppearanceContext";
+import { PromptContext } from "@/context/PromptContext";
+import { COLUMN, RADIUS, TAB_BAR } from "@/theme/sizes";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+// Long enough to read at a slow pace.
+const readingTime = (text) => 3000 + 50 * text.length;
+
+export function PromptProvider({ children }) {
+  const { t } = useWording();
+  const [question, setQuestion] = useState(null);
+  const [message, setMessage] = useState(null);
+  const prompts = useMemo(() => ({ confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })), notify: setMessage }), []);
+
+  function answer(confirmed) {
+    setQuestion(null);
+    question.resolve(confirmed);
+  }
+
+  return (
+    <PromptContext value={prompts}>
+      {children}
+      {question && (
+        <Sheet title={question.title} onClose={() => answer(false)}>
+          <Text>{question.body}</Text>
+          <Button kind="outlined" label={question.cancelLabel ?? t("common.cancel")} onPress={() => answer(false)} />
+          <Button tone={question.destructive ? "error" : "primary"} label={question.confirmLabel} onPress={() => answer(true)} />
+        </Sheet>
+      )}
+      {message && (
+        <Snackbar
+          key={message}
+          visible
+          duration={readingTime(message)}
+          onDismiss={() => setMessage(null)}
+          wrapperStyle={{ ...COLUMN, bottom: TAB_BAR.height + TAB_BAR.inset, pointerEvents: "none" }}
+          style={{ borderRadius: RADIUS.option, pointerEvents: "none" }}
+        >
+          <Text color="inverseOnSurface">{message}</Text>
+        </Snackbar>
+      )}
+    </PromptContext>
+  );
+}
