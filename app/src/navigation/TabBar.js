@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useColors, useWording } from "@/context/AppearanceContext";
+import { COLUMN, RADIUS, TAB_BAR } from "@/theme/sizes";
+
+export function TabBar({ state, descriptors, navigation }) {
+  const { t } = useWording();
+  const colors = useColors();
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR.inset;
+
+  return (
+    <View role="navigation" style={[styles.anchor, { bottom }]}>
+      <View role="tablist" style={[COLUMN, styles.slab, { backgroundColor: colors.band }]}>
+        {state.routes.map((route, index) => (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+            style={[styles.tab, index === state.index && { backgroundColor: colors.activeTab }]}
+          >
+            <Icon name={descriptors[route.key].options.icon} color="onBand" />
+            <Text variant="caption" color="onBand" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {t(`common.tabs.${route.name}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: "absolute", left: TAB_BAR.inset, right: TAB_BAR.inset, pointerEvents: "box-none" },
+  slab: { height: TAB_BAR.height, flexDirection: "row", padding: 6, borderRadius: RADIUS.card },
+  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.group },
+});
