@@ -37,7 +37,7 @@ const scenesFolder = new URL("app/src/scenes", import.meta.url);
 const scenes = existsSync(scenesFolder) ? readdirSync(scenesFolder) : [];
 
 export default defineConfig([
-  globalIgnores(["build", "dist", "data", "app/android", "app/ios", "**/.expo"]),
+  globalIgnores(["build", "dist", "data", "api/generated", "app/android", "app/ios", "**/.expo"]),
   { files: ["**/*.{js,cjs,mjs}"], extends: [js.configs.recommended] },
   { files: ["**/*.{js,cjs,mjs}"], ignores: ["app/src/**", "core/src/**"], languageOptions: { globals: globals.node } },
   { files: ["core/src/**"], languageOptions: { globals: globals["shared-node-browser"] } },

@@ -9,6 +9,11 @@ verifyDepsBeforeRun: install
 onlyBuiltDependencies:
   - better-sqlite3
 
+# Their install scripts download a migration binary that we never run.
+ignoredBuiltDependencies:
+  - "@prisma/engines"
+  - prisma
+
 # Newer releases of these two need Node 22.
 overrides:
   eslint-plugin-expo: 1.1.0

@@ -1,0 +1,3 @@
+export const accountControllers = {
+  getMe: ({ user }) => user,
+};

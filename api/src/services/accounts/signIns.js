@@ -1,0 +1,62 @@
+import { DAY, HOUR, later } from "../../clock.js";
+import { hashOf, newSecret } from "./secrets.js";
+
+export const ACCESS_LIFETIME = HOUR;
+export const REFRESH_LIFETIME = 90 * DAY;
+
+function newPair(now) {
+  const tokens = { accessToken: newSecret(), refreshToken: newSecret() };
+  const hashes = { accessHash: hashOf(tokens.accessToken), refreshHash: hashOf(tokens.refreshToken) };
+  return { tokens, row: { ...hashes, issuedAt: now, accessExpiresAt: later(now, ACCESS_LIFETIME) } };
+}
+
+export async function startSignIn(db, { userId, now }) {
+  const { tokens, row } = newPair(now);
+  await db.signIn.create({
+    data: { userId, lastRefreshHash: row.refreshHash, refreshedAt: now, tokens: { create: { ...row, parentHash: row.refreshHash } } },
+    select: { id: true },
+  });
+  return tokens;
+}
+
+/**
+ * Trades a refresh token for a new pair, or returns null. A token can be traded again until one of its successors is, because
+ * the reply may have been lost. Any older token shows that two parties hold this sign-in, and ends it for both.
+ */
+export function refreshSignIn(db, { refreshToken, now }) {
+  const refreshHash = hashOf(refreshToken);
+  return db.$transaction(async (tx) => {
+    const pair = await tx.tokenPair.findUnique({ where: { refreshHash } });
+    if (!pair || later(pair.issuedAt, REFRESH_LIFETIME) <= now) return null;
+
+    const { count } = await tx.signIn.updateMany({
+      where: { id: pair.signInId, lastRefreshHash: { in: [refreshHash, pair.parentHash] } },
+      data: { lastRefreshHash: refreshHash, refreshedAt: now },
+    });
+    if (count === 0) {
+      await tx.signIn.deleteMany({ where: { id: pair.signInId } });
+      return null;
+    }
+    const { tokens, row } = newPair(now);
+    await tx.tokenPair.create({ data: { ...row, parentHash: refreshHash, signInId: pair.signInId } });
+    return tokens;
+  });
+}
+
+/** Ends the sign-in that a refresh or access token belongs to. */
+export async function endSignIn(db, token) {
+  const hash = hashOf(token);
+  const pair = await db.tokenPair.findFirst({ where: { OR: [{ refreshHash: hash }, { accessHash: hash }] } });
+  if (pair) await db.signIn.deleteMany({ where: { id: pair.signInId } });
+}
+
+export async function findUserByAccessToken(db, { accessToken, now }) {
+  // Every request starts here, so it is one query where Prisma's relations would make three.
+  const [found] = await db.$queryRaw`
+    SELECT u."id", u."username", u."name", u."role", t."accessExpiresAt"
+    FROM "TokenPair" t JOIN "SignIn" s ON s."id" = t."signInId" JOIN "User" u ON u."id" = s."userId"
+    WHERE t."accessHash" = ${hashOf(accessToken)}`;
+  if (!found) return null;
+  const { accessExpiresAt, ...user } = found;
+  return accessExpiresAt > now ? user : null;
+}
