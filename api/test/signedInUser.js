@@ -8,7 +8,11 @@ const NEVER = new Date("2200-01-01");
  * Signs in the user of that name, who is made first if need be. The access token outlives any move of the clock, unless
  * `expiring` asks for the real lifetime.
  */
-export async function signedInUser(db, now, { role = "student", username = `test-${randomUUID().slice(0, 8)}`, name = `Test ${role}`, expiring } = {}) {
+export async function signedInUser(
+  db,
+  now,
+  { role = "student", username = `test-${randomUUID().slice(0, 8)}`, name = `Test ${role}`, expiring } = {},
+) {
   const user = await db.user.upsert({
     where: { username },
     create: { username, name, role, createdAt: now },

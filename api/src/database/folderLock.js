@@ -1,5 +1,6 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { join } from "node:path";
+// Pinned: 1.6 crashes on Node 20.
 import { tryLock } from "fs-native-extensions";
 import { OperatorError } from "../operatorError.js";
 

@@ -15,7 +15,8 @@ export async function migrate(tx) {
   const known = readdirSync(FOLDER).sort();
 
   const unknown = applied.find((name) => !known.includes(name));
-  if (unknown) throw new OperatorError(`This database was written by a later release (migration ${unknown}). Install that release, or restore a backup.`);
+  if (unknown)
+    throw new OperatorError(`This database was written by a later release (migration ${unknown}). Install that release, or restore a backup.`);
 
   for (const name of known.filter((each) => !applied.includes(each))) {
     await tx.exec(readFileSync(new URL(`${name}/migration.sql`, FOLDER), "utf8"));

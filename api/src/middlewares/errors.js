@@ -7,7 +7,8 @@ export function refusalFor(error, req, log) {
   if (error.type === "entity.too.large") return new ApiError("too_large", `The request's body may hold ${error.limit} bytes.`);
   if (error.type === "entity.parse.failed") return new ApiError("invalid_request", "The request's body is not valid JSON.");
   // Express and its parsers mark a caller's mistakes so.
-  if (error.status >= 400 && error.status < 500) return new ApiError(error.status === 404 ? "not_found" : "invalid_request", error.expose ? error.message : "The request is malformed.");
+  if (error.status >= 400 && error.status < 500)
+    return new ApiError(error.status === 404 ? "not_found" : "invalid_request", error.expose ? error.message : "The request is malformed.");
   log.failure(`${req.method} ${routeOf(req)}`, error);
   return new ApiError("server_error", "The server could not finish this request. Try again.");
 }

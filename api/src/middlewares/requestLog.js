@@ -4,9 +4,12 @@ import morgan from "morgan";
 export const routeOf = (req) => req.route?.path ?? "-";
 
 export function requestLog(log) {
-  return morgan((tokens, req, res) => `${req.method} ${routeOf(req)} ${tokens.status(req, res) ?? "aborted"} ${tokens["total-time"](req, res, 0)} ms`, {
-    // A hall that polls would bury everything else.
-    skip: (req, res) => req.method === "GET" && res.statusCode < 400,
-    stream: { write: (line) => log.info(line.trimEnd()) },
-  });
+  return morgan(
+    (tokens, req, res) => `${req.method} ${routeOf(req)} ${tokens.status(req, res) ?? "aborted"} ${tokens["total-time"](req, res, 0)} ms`,
+    {
+      // A hall that polls would bury everything else.
+      skip: (req, res) => req.method === "GET" && res.statusCode < 400,
+      stream: { write: (line) => log.info(line.trimEnd()) },
+    },
+  );
 }
