@@ -28,7 +28,8 @@ function withoutAsides(rows) {
     if (row.time) inAside = inHeader = false;
     else if (index === 0 || row.afterBlank) inAside = index === 0 || VTT_ASIDE.test(row.text);
     if (inHeader && isBrokenTimeLine(row.text, false)) return true;
-    return !inAside && !(inHeader && !rows[index + 1]?.time && VTT_HEADER_FIELD.test(row.text));
+    if (inAside) return isMachineId(row.text) && Boolean(rows[index + 1]?.time);
+    return !(inHeader && VTT_HEADER_FIELD.test(row.text));
   });
 }
 
@@ -36,7 +37,7 @@ function withoutAsides(rows) {
 function isCueId(row, timeRow, { isVtt, hasIds, isFirstCue, followsTimeLine }) {
   const opensCue = row.afterBlank && !timeRow.afterBlank;
   if (isMachineId(row.text)) return isFirstCue || opensCue || (hasIds && (row.afterBlank || !timeRow.afterBlank));
-  return isVtt && (isFirstCue ? !timeRow.afterBlank || VTT_HEADER_FIELD.test(row.text) : opensCue && (hasIds || !followsTimeLine));
+  return isVtt && (isFirstCue ? !timeRow.afterBlank : opensCue && (hasIds || !followsTimeLine));
 }
 
 /** Groups rows under their time lines. Blank lines are only a hint, since editors add and drop them. */
@@ -67,7 +68,7 @@ function findBlocks(rows, isVtt) {
 }
 
 /**
- * The cues of a caption file: { line, startMs, endMs, lines }. The parser reads regular SRT only: it has no SBV, names no
+ * The cues of a caption file: { line, startMs, endMs, source }. The parser reads regular SRT only: it has no SBV, names no
  * line when it fails, and loses the cue after an empty one. So each dialect is checked and rewritten for it first.
  */
 export function readCues(rows) {
@@ -79,6 +80,6 @@ export function readCues(rows) {
     line: blocks[index].line,
     startMs: from,
     endMs: Math.max(from, to),
-    lines: text.split("\n"),
+    source: text,
   }));
 }

@@ -21,10 +21,10 @@ export const tidySpaces = (text) => text.replace(SPACES, " ").trim();
 const plainText = (text) => tidySpaces(decode(text, { level: "html5", scope: "strict" }));
 
 /** A cue's lines without their markup, as { speaker, text }. A voice tag holds until it is closed or the cue ends. */
-export function readMarkup(lines) {
+export function readMarkup(source) {
   const spoken = [];
   let speaker = null;
-  for (const line of lines) {
+  for (const line of source.split("\n")) {
     const parts = line.replace(STYLING, "").split(VOICE);
     parts.forEach((part, index) => {
       const text = part ? plainText(part) : "";

@@ -3,7 +3,7 @@ import { readMarkup, tidySpaces } from "./cueMarkup.js";
 import { inTimeOrder } from "./cueOrder.js";
 import { MAX_FILE_BYTES, MAX_PASSAGES, MAX_TRANSCRIPT_CHARS } from "./limits.js";
 import { mergePassages } from "./mergePassages.js";
-import { withoutRolledLines } from "./rollingCaptions.js";
+import { withoutHighlightSteps, withoutRolledLines } from "./repeatedCaptions.js";
 import { withLabelledSpeakers } from "./speakerLabels.js";
 import { TranscriptError } from "./transcriptError.js";
 
@@ -15,6 +15,9 @@ const SIGNATURES = [
   ["\xd0\xcf\x11\xe0", "word"],
   ["{\\rtf", "word"],
 ];
+// Whisper can colour its console output by confidence.
+// eslint-disable-next-line no-control-regex
+const TERMINAL_COLOUR = /\x1b\[[\d;]{0,20}m/g;
 // Several times what 400,000 characters take in any format. It bounds the work spent on a file that is going to be too long.
 const MOST_ROWS = MAX_TRANSCRIPT_CHARS / 2;
 
@@ -36,8 +39,8 @@ function rowsOf(text) {
 }
 
 function captionCues(rows) {
-  const cues = readCues(rows).map((cue) => ({ ...cue, lines: readMarkup(cue.lines) }));
-  return inTimeOrder(withoutRolledLines(cues.filter((cue) => cue.lines.length)));
+  const cues = readCues(rows).map((cue) => ({ ...cue, lines: readMarkup(cue.source) }));
+  return inTimeOrder(withoutRolledLines(withoutHighlightSteps(cues.filter((cue) => cue.lines.length))));
 }
 
 const proseCues = (rows) =>
@@ -52,7 +55,7 @@ export function importTranscriptText(text) {
   refuseIfOver(text.length, MAX_FILE_BYTES, "tooLarge");
   // UTF-16 without a byte order mark passes for UTF-8 with a NUL after each letter.
   if (text.includes("\0")) throw new TranscriptError("encoding");
-  const rows = rowsOf(text);
+  const rows = rowsOf(text.replace(TERMINAL_COLOUR, ""));
   if (!rows.length) throw new TranscriptError("empty");
 
   const cues = withLabelledSpeakers(isCaptionFile(rows) ? captionCues(rows) : proseCues(rows));

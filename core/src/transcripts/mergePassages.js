@@ -57,7 +57,9 @@ export function mergePassages(cues) {
   for (const cue of cues) {
     for (const piece of piecesOf(cue)) {
       if (!passage || endsBefore(piece, passage, lastText)) {
-        passage = { startMs: piece.startMs, endMs: piece.endMs, speaker: piece.speaker, text: piece.text };
+        // Where cues overlap, a piece may begin before the last one of the cue before.
+        const notEarlier = (ms) => (passage?.startMs > ms ? passage.startMs : ms);
+        passage = { startMs: notEarlier(piece.startMs), endMs: notEarlier(piece.endMs), speaker: piece.speaker, text: piece.text };
         passages.push(passage);
       } else {
         passage.text = piece.opensParagraph ? `${passage.text.trimEnd()}\n${piece.text}` : passage.text + piece.text;

@@ -13,6 +13,7 @@ const HEADING = new RegExp(
   "i",
 );
 const OPENING_CUES = 3;
+const SHORT_EXCHANGE_CUES = 5;
 
 function readLabel(text) {
   const match = (text.includes(":") || text.includes("：")) && LABEL.exec(text);
@@ -30,12 +31,13 @@ function findSpeakers(cues) {
   for (const name of labels) if (name) counts.set(name, (counts.get(name) ?? 0) + 1);
   const names = [...counts.keys()];
   const recurs = (name) => counts.get(name) > 1;
+  const isTimed = cues[0].startMs !== null;
   const share = labels.filter(Boolean).length / cues.length;
 
-  const isShortExchange = share === 1 && cues.length > 1 && cues[0].startMs !== null && names.every((name) => NAME.test(name));
+  const isShortExchange = share === 1 && isTimed && cues.length > 1 && cues.length <= SHORT_EXCHANGE_CUES && names.every((name) => NAME.test(name));
   if (isShortExchange || (share >= 0.5 && names.some(recurs))) {
     const isPerson = (name) => recurs(name) || NAME.test(name) || name.split(" ").length <= (share > 0.9 ? 4 : 1);
-    return { speakers: new Set(names.filter(isPerson)), onEveryCue: labels.some((name, index) => name && name === labels[index - 1]) };
+    return { speakers: new Set(names.filter(isPerson)), onEveryCue: isTimed && labels.some((name, index) => name && name === labels[index - 1]) };
   }
   const people = names.filter((name) => NAME.test(name) && (recurs(name) || isCapitals(name) || name.includes(" ")));
   const regulars = people.filter(recurs);
@@ -46,7 +48,7 @@ function findSpeakers(cues) {
 
 /** Moves "Name: " from the text to the speaker, if the file as a whole is labelled that way. In doubt the words stay text. */
 export function withLabelledSpeakers(cues) {
-  if (cues.some((cue) => cue.lines[0].speaker)) return cues;
+  if (!cues.length || cues.some((cue) => cue.lines[0].speaker)) return cues;
   const { speakers, onEveryCue } = findSpeakers(cues);
   if (!speakers.size) return cues;
 

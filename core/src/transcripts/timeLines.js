@@ -6,6 +6,7 @@ const WHISPER_CONSOLE = new RegExp(String.raw`^\[${TIME} --> ${TIME}\] ?(.*)$`);
 
 const EXACT_TIME = /\d:\w\w?[.,]\d{3}/;
 const TIME_BESIDE_ARROW = /^\S{0,4}\d:\S{1,12} ?-->|^\S{0,16} ?--> ?\d{1,3}:\d/;
+const LONG_NUMBER_BESIDE_ARROW = /^\d[\w:.,;]{6,15} ?-->|^\S{0,16} ?--> ?\d[\d:.,;]{6}/;
 const TWO_TIMES = /^\w{1,3}:[\w:.,]{4,12}(?: ?[-–—=>→]{1,4} ?| |,)\w{1,3}:[\w:.,]{1,12}(?: [a-z]{1,15}:\S.*)?$/;
 const CUT_OFF = /^\d{1,3}:\d\d:\d\d[.,]\d{3}[ ,>\d:-]{0,16}$/;
 
@@ -19,6 +20,6 @@ export function readTimeLine(line) {
 
 /** Whether a line that readTimeLine refused was meant as one. Within a caption, "10:15 --> break" is speech. */
 export function isBrokenTimeLine(line, opensBlock) {
-  if (!line.includes(":")) return false;
-  return (opensBlock || EXACT_TIME.test(line)) && (TIME_BESIDE_ARROW.test(line) || TWO_TIMES.test(line) || CUT_OFF.test(line));
+  if (EXACT_TIME.test(line)) return TIME_BESIDE_ARROW.test(line) || TWO_TIMES.test(line) || CUT_OFF.test(line);
+  return opensBlock && (TWO_TIMES.test(line) || LONG_NUMBER_BESIDE_ARROW.test(line));
 }
