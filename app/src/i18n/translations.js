@@ -1,4 +1,10 @@
 import common from "./texts/common";
+import analysis from "./texts/analysis";
+import charts from "./texts/charts";
+import demo from "./texts/demo";
+import devices from "./texts/devices";
+import live from "./texts/live";
+import mood from "./texts/mood";
 import consent from "./texts/consent";
 import feedback from "./texts/feedback";
 import onboarding from "./texts/onboarding";
@@ -7,6 +13,12 @@ import settings from "./texts/settings";
 // Each area's file holds both languages, so that a text and its translation change together.
 const AREAS = {
   common,
+  analysis,
+  charts,
+  demo,
+  devices,
+  live,
+  mood,
   consent,
   feedback,
   onboarding,

@@ -1,0 +1,42 @@
+import { G } from "react-native-svg";
+import { useWording } from "@/context/AppearanceContext";
+import { curveExtent, curvePath, timeTicks, valueAxis } from "@/entities/chartGeometry";
+import { Chart } from "./Chart";
+import { Events, eventsLegend, eventsSummary } from "./Events";
+import { CurveLine } from "./marks";
+
+/** Curves are thinned to this many columns, about one for each point of a phone's width. */
+export const CURVE_COLUMNS = 300;
+
+export const STRESS_AXIS = { ticks: [0, 25, 50, 75, 100], digits: 0 };
+
+export const clockAxis = (from, to, format) => ({ from, to, ticks: timeTicks(from, to, 5).map((value) => ({ value, label: format.time(value) })) });
+
+/** The `measure` "eda" or "stress" over time. `events` is `{ peaks, moods }`. */
+export function CurveChart({ title, measure, curve, from, to, events, height }) {
+  const { t, format } = useWording();
+  const extent = curveExtent(curve);
+  const isEda = measure === "eda";
+  const color = isEda ? "primary" : "tertiary";
+  const axis = isEda ? valueAxis(extent?.low ?? 0, extent?.high ?? 4) : STRESS_AXIS;
+  const shown = (value) => format.number(value, isEda ? 2 : 0);
+  const range = extent ? t(`charts.${measure}.range`, { low: shown(extent.low), high: shown(extent.high) }) : t("charts.noValues");
+
+  return (
+    <Chart
+      title={title}
+      height={height}
+      summary={events ? `${range} ${eventsSummary(t, events)}` : range}
+      x={clockAxis(from, to, format)}
+      y={{ ...axis, unit: t(`charts.${measure}.unit`) }}
+      legend={[{ label: t(`charts.${measure}.legend`), mark: <CurveLine color={color} /> }, ...(events ? eventsLegend(t) : [])]}
+    >
+      {(plot) => (
+        <G>
+          <CurveLine d={curvePath(curve, plot.xOf, plot.yOf)} color={color} />
+          {events && <Events plot={plot} {...events} />}
+        </G>
+      )}
+    </Chart>
+  );
+}

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    simulator: "Simulator",
+    powered: "Ring switched on",
+    worn: "Ring on the finger",
+    bluetoothOn: "Bluetooth on",
+    permitted: "Bluetooth permitted",
+    reboot: "Reboot the ring",
+    calibrate: "Make it calibrate",
+    simulated: "Simulated",
+    example: "Example data",
+    exampleText: "This is the demo. It can fill the last seven days with made-up recordings and moods.",
+    loadExample: "Load the example week",
+  },
+  de: {
+    simulator: "Simulator",
+    powered: "Ring eingeschaltet",
+    worn: "Ring am Finger",
+    bluetoothOn: "Bluetooth an",
+    permitted: "Bluetooth erlaubt",
+    reboot: "Ring neu starten",
+    calibrate: "Kalibrieren lassen",
+    simulated: "Simuliert",
+    example: "Beispieldaten",
+    exampleText: "Dies ist die Demo. Sie kann die letzten sieben Tage mit erfundenen Aufzeichnungen und Stimmungen füllen.",
+    loadExample: "Beispielwoche laden",
+  },
+};
