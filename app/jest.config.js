@@ -11,6 +11,7 @@ module.exports = {
       testEnvironment: "node",
       testRegex: "(?<!\\.native)\\.test\\.js$",
       transform: { "\\.js$": ["babel-jest", { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
+      transformIgnorePatterns: ["/node_modules/(?!(.pnpm|@plussub))"],
       moduleNameMapper,
     },
     {
@@ -18,7 +19,7 @@ module.exports = {
       preset: "jest-expo",
       testRegex: "\\.native\\.test\\.js$",
       transformIgnorePatterns: [
-        "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|color|@miblanchard))",
+        "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|color|@miblanchard|@plussub))",
         "/node_modules/react-native-reanimated/plugin/",
         "/node_modules/@react-native/babel-preset/",
       ],
