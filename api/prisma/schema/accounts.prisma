@@ -12,6 +12,7 @@ model User {
   signIns      SignIn[]
   signInCodes  SignInCode[]
   resetLink    ResetLink?
+  memberships  Membership[]
 }
 
 /// One device's sign-in. Deleting it revokes all of its tokens.

@@ -1,6 +1,10 @@
 import { accountControllers } from "./account.js";
+import { courseControllers } from "./courses.js";
+import { itemControllers } from "./items.js";
 
 /** Each controller under the name of its route in core's table. */
 export const controllers = {
   ...accountControllers,
+  ...courseControllers,
+  ...itemControllers,
 };

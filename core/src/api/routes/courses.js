@@ -10,7 +10,7 @@ export const inCourse = (method, path, summary, rest) => ({ method, path: `/cour
 
 const onMember = { params: courseParams.extend({ userId: requests.id }), reply: replies.memberList };
 
-export const courseRoutes = defineRoutes("courses", {
+export const courseRoutes = defineRoutes("Courses", {
   listCourses: { method: "GET", path: "/courses", summary: "The user's courses, with what is unread and due next", reply: replies.courseList },
   createCourse: { method: "POST", path: "/courses", summary: "Create a course (teacher accounts)", body: requests.newCourse, reply: replies.course },
   joinCourse: { method: "POST", path: "/courses/join", summary: "Join by code, as a student", body: requests.joinRequest, reply: replies.course },

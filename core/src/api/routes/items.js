@@ -10,7 +10,7 @@ const onItem = (method, path, summary, rest) => inCourse(method, `/items/:itemId
 const writing = (body) => ({ body, reply: replies.receipt, maxBodyBytes: MAX_ITEM_REQUEST_BYTES });
 const toggling = { body: requests.toggle, reply: replies.receipt };
 
-export const itemRoutes = defineRoutes("items", {
+export const itemRoutes = defineRoutes("Items", {
   listItems: inCourse("GET", "/items", "A page of the thread, newest first", { query: requests.pageQuery, reply: replies.itemPage }),
   listChanges: inCourse("GET", "/changes", "What has changed since a cursor", { query: requests.changesQuery, reply: replies.changes }),
   searchItems: inCourse("GET", "/search", "Search titles, bodies and passages", { query: requests.searchQuery, reply: replies.searchPage }),

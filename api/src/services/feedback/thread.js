@@ -1,0 +1,70 @@
+// Each audience is read by its own index range, so a poll costs the same however much there is that the viewer cannot see.
+import { ApiError } from "@els/core/api/errors";
+import { openQuestions } from "@els/core/feedback/questions";
+import { audiencesOf } from "./access.js";
+import { viewItems } from "./viewing.js";
+
+const START = { stamp: 0n, itemId: "00000000-0000-0000-0000-000000000000" };
+const CURSOR = /^(student|teacher)\.(\d{1,18})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+
+const cursorAt = (viewer, { stamp, itemId }) => `${viewer.role}.${stamp}.${itemId}`;
+
+function readCursor(cursor) {
+  const [, role, stamp, itemId] = CURSOR.exec(cursor) ?? [];
+  if (!role) throw new ApiError("invalid_request", "query.cursor: This is not a cursor from this server.");
+  return { role, stamp: BigInt(stamp), itemId };
+}
+
+async function newestChange(db, viewer) {
+  const [newest] = await db.$queryRaw`
+    SELECT f.* FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (
+      SELECT stamp, "itemId" FROM "FeedEntry" WHERE "courseId" = ${viewer.courseId}::uuid AND audience = a.name
+      ORDER BY stamp DESC, "itemId" DESC LIMIT 1
+    ) f ORDER BY stamp DESC, "itemId" DESC LIMIT 1`;
+  return newest ?? START;
+}
+
+/** The viewer's newest `{ itemId, position }` before a position. */
+export function entriesBefore(db, viewer, before, limit) {
+  return db.$queryRaw`
+    SELECT f.* FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (
+      SELECT "itemId", position FROM "FeedEntry"
+      WHERE "courseId" = ${viewer.courseId}::uuid AND audience = a.name AND present AND position < ${before}::bigint
+      ORDER BY position DESC LIMIT ${limit}::int
+    ) f ORDER BY position DESC LIMIT ${limit}::int`;
+}
+
+/** Turns up to `limit` + 1 entries into a page of items and the `before` of the next. */
+export async function pageOf(db, viewer, entries, limit) {
+  const ids = entries.slice(0, limit).map((entry) => entry.itemId);
+  return { items: await viewItems(db, viewer, ids), before: entries.length > limit ? Number(entries[limit - 1].position) : null };
+}
+
+export async function listItems(db, viewer, { before = Number.MAX_SAFE_INTEGER, limit }) {
+  // The cursor is taken first: a write in between then arrives twice rather than never.
+  const cursor = cursorAt(viewer, await newestChange(db, viewer));
+  return { ...(await pageOf(db, viewer, await entriesBefore(db, viewer, before, limit + 1), limit)), cursor };
+}
+
+export async function listChanges(db, viewer, { cursor, limit }) {
+  const given = cursor ? readCursor(cursor) : null;
+  const reset = given !== null && given.role !== viewer.role;
+  const from = given && !reset ? given : START;
+  const entries = await db.$queryRaw`
+    SELECT f.* FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (
+      SELECT stamp, "itemId" FROM "FeedEntry"
+      WHERE "courseId" = ${viewer.courseId}::uuid AND audience = a.name AND (stamp, "itemId") > (${from.stamp}::bigint, ${from.itemId}::uuid)
+      ORDER BY stamp, "itemId" LIMIT ${limit + 1}::int
+    ) f ORDER BY stamp, "itemId" LIMIT ${limit + 1}::int`;
+  const page = entries.slice(0, limit);
+  const unseen = new Set(page.map((entry) => entry.itemId));
+  const items = (await viewItems(db, viewer, [...unseen])).reverse();
+  for (const item of items) unseen.delete(item.id);
+  return { items, removed: from === START ? [] : [...unseen], cursor: cursorAt(viewer, page.at(-1) ?? from), more: entries.length > limit, reset };
+}
+
+export async function listOpenQuestions(db, viewer) {
+  const where = { courseId: viewer.courseId, kind: "comment", question: true, answered: false };
+  const ids = (await db.item.findMany({ where, select: { id: true } })).map((item) => item.id);
+  return { items: openQuestions(await viewItems(db, viewer, ids)) };
+}
