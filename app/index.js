@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
-import App from "./App";
+import { finishSignInPopup } from "@/platform/signInRedirect";
 
-registerRootComponent(App);
+// Loading App opens the database, which the window that opened the sign-in popup already holds.
+if (!finishSignInPopup()) registerRootComponent(require("./App").default);
