@@ -95,3 +95,8 @@ export const RECORDING_SCHEMA = `
   CREATE INDEX mood_entries_by_time ON mood_entries (ts);
   CREATE INDEX mood_entries_by_session ON mood_entries (session_id);
 `;
+
+/** For the SET clause of every edit to a session or a mood entry, so that it syncs again. */
+export const MARK_EDITED = "revision = revision + 1, sync_state = 'local'";
+
+export const RECORDING_TABLES = ["mood_entries", "peaks", "quarter_hours", "minutes", "histogram_pages", "sessions", "devices"];

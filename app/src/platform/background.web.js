@@ -1,0 +1,1 @@
+export const createBackground = () => ({ start: async () => {}, stop: async () => {} });
