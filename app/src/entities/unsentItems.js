@@ -5,8 +5,8 @@ import { creationAmong } from "./outbox";
 
 /** Below every stamp of the server's, so that its copy wins. */
 export const HELD_STAMP = -1;
-/** Unsent items stand after all others, from this position on. */
-export const UNSENT_POSITION = 2 ** 48;
+/** Unsent items stand after all others, from this position on. The server counts positions in microseconds since 1970. */
+export const UNSENT_POSITION = 9e15;
 
 const NULL_FIELDS = "parentId title dueAt effectiveDueAt version lectureDate startsAt durationMs preview passage".split(" ");
 const FALSE_FIELDS = "edited deleted hidden pinned late answered meToo".split(" ");

@@ -21,7 +21,7 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
 
   function begin(user, granted) {
     lastUser = user;
-    tokens = createTokens({ userId: user.id, granted, storage, oauth, clock, onLost: () => end({ expired: true }) });
+    tokens = createTokens({ userId: user.id, granted, storage, oauth, clock, onLost: end });
     store.set({ user, expired: false });
     return tokens.load().catch(() => {});
   }

@@ -10,7 +10,7 @@ export function createRevocations({ storage, oauth, connection }) {
     let waiting = [...((await storage.read(KEY)) ?? []), ...added].slice(-MOST_KEPT);
     if (added.length) await storage.write(KEY, waiting);
     for (const token of waiting) {
-      await oauth.revoke(token);
+      await oauth.revoke(token).catch((error) => error.refused || Promise.reject(error));
       waiting = waiting.slice(1);
       await storage.write(KEY, waiting);
     }

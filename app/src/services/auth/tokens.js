@@ -13,8 +13,8 @@ export function createTokens({ userId, granted = null, storage, oauth, clock, on
     if (ending.signal.aborted) throw new BackendError("signed_out");
   }
 
-  async function lose() {
-    await onLost();
+  async function lose({ expired }) {
+    await onLost({ expired });
     throw new BackendError("signed_out");
   }
 
@@ -30,7 +30,7 @@ export function createTokens({ userId, granted = null, storage, oauth, clock, on
     if (tokens) return;
     const stored = await storage.read(TOKENS_KEY).catch((cause) => Promise.reject(new BackendError("storage_locked", { cause })));
     assertSignedIn();
-    if (stored?.userId !== userId) await lose();
+    if (stored?.userId !== userId) await lose({ expired: false });
     tokens ??= stored;
   }
 
@@ -40,7 +40,7 @@ export function createTokens({ userId, granted = null, storage, oauth, clock, on
       throw cause.refused ? new BackendError("unreachable", { cause }) : cause;
     });
     assertSignedIn();
-    if (!renewed) await lose();
+    if (!renewed) await lose({ expired: true });
     tokens = renewed;
     await save();
   }

@@ -9,6 +9,8 @@ export function createCourseList(session, onListed) {
   const { db, accountId } = session;
   // A list that was asked for before a join or a leave must not undo it.
   let localChanges = 0;
+  // The server lowers a mark whose item has gone, which must not make us send it for ever.
+  const sentMarks = new Map();
 
   async function compare(listed) {
     const known = (await db.read((tx) => listCourses(tx, accountId))).filter((course) => course.member);
@@ -49,7 +51,9 @@ export function createCourseList(session, onListed) {
       });
     },
     async sendReadMark({ id, readUpTo, details }) {
-      if (readUpTo > details.readUpTo) await save(await session.call("markRead", { params: { courseId: id }, body: { position: readUpTo } }));
+      if (readUpTo <= details.readUpTo || readUpTo === sentMarks.get(id)) return;
+      await save(await session.call("markRead", { params: { courseId: id }, body: { position: readUpTo } }));
+      sentMarks.set(id, readUpTo);
     },
   };
 }

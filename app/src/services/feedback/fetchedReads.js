@@ -23,6 +23,7 @@ export function createFetchedReads(session) {
   const { db, clock, accountId } = session;
   // The reader asks again after every change in the course. The same object spares it parsing and comparing a whole lecture.
   let lastText = { key: null };
+  const downloads = new Map();
 
   async function inCourse(courseId, work) {
     return db.read(async (tx) => {
@@ -32,10 +33,18 @@ export function createFetchedReads(session) {
     });
   }
 
-  async function fetchOrRecall(courseId, key, timeoutMs) {
+  /** For long texts, which a screen may ask for again while they are still on their way. */
+  function sharingDownloads(route, { params }) {
+    const key = `${route} ${params.itemId}`;
+    const download = downloads.get(key) ?? session.call(route, { params, timeoutMs: LONG_TEXT_TIMEOUT_MS }).finally(() => downloads.delete(key));
+    downloads.set(key, download);
+    return download;
+  }
+
+  async function fetchOrRecall(courseId, key, call = session.call) {
     const kept = await inCourse(courseId, (tx, ref) => readReply(tx, ref, key));
     let answeredWithCopy = false;
-    const fetching = session.call(key.route, { params: { courseId, itemId: key.itemId }, timeoutMs }).then(async (data) => {
+    const fetching = call(key.route, { params: { courseId, itemId: key.itemId } }).then(async (data) => {
       const changed = await db.write([], async (tx) => {
         const course = await findCourse(tx, accountId, courseId);
         return course?.member && saveReply(tx, course.ref, key, data, clock.now());
@@ -67,11 +76,11 @@ export function createFetchedReads(session) {
     async passages(courseId, itemId) {
       const atHand = await inCourse(courseId, (tx, ref) => passagesAtHand(tx, ref, itemId));
       if (atHand) return atHand;
-      const { data, outdated } = await fetchOrRecall(courseId, passagesKey(itemId), LONG_TEXT_TIMEOUT_MS);
+      const { data, outdated } = await fetchOrRecall(courseId, passagesKey(itemId), sharingDownloads);
       return { passages: data.passages, outdated };
     },
     async earlierTexts(courseId, itemId) {
-      const { data, ...age } = await fetchOrRecall(courseId, { route: "getEarlierTexts", itemId }, LONG_TEXT_TIMEOUT_MS);
+      const { data, ...age } = await fetchOrRecall(courseId, { route: "getEarlierTexts", itemId }, sharingDownloads);
       return { texts: data.texts, ...age };
     },
     async roster(courseId, itemId) {

@@ -51,18 +51,23 @@ export function createRoutine({ clock, foreground, ended }, job, { everyMs, retr
     return running;
   }
 
-  ended.addEventListener("abort", () => cancelTimer());
+  const nudge = () => void (running || wake());
+  const unsubscribe = foreground.subscribe(() => isWatched() && nudge());
+  ended.addEventListener("abort", () => {
+    cancelTimer();
+    unsubscribe();
+  });
 
   return {
     run,
     /** Like `run`, for a caller that doesn't wait. */
     wake,
     /** Like `wake`, but content with a run that is under way. */
-    nudge: () => running || wake(),
+    nudge,
     /** Returns a function that ends the watching. */
     watch() {
       watchers++;
-      if (!running) wake();
+      nudge();
       return () => {
         watchers--;
         schedule();

@@ -19,10 +19,14 @@ export function startSession({ db, clock, backend, network, foreground, user, on
     call: (route, options) => backend.call(user.id, route, { ...options, signal: ending.signal }),
   };
   const mirrors = new Map();
-  const sender = createSender(session);
+  const sender = createSender(session, (entries) => {
+    new Set(entries.map((entry) => entry.courseId)).forEach((courseId) => mirrorOf(courseId).wake());
+    // Assignments and submissions change what is due next.
+    if (entries.some(({ action, fields }) => action !== "meToo" && fields.kind !== "comment")) courseList.wake();
+  });
   const courseList = createCourseList(session, (changedIds) => {
     onListed();
-    changedIds.forEach((courseId) => mirrorOf(courseId).nudge());
+    changedIds.forEach((courseId) => mirrorOf(courseId).wake());
   });
 
   function mirrorOf(courseId) {

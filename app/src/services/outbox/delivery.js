@@ -27,15 +27,17 @@ export const claimNext = ({ db, accountId }, stuck) =>
 
 async function recordReceipt(tx, { accountId, clock }, entry, receipt) {
   await dropEntries(tx, [entry]);
-  const saved = await saveReceipt(tx, accountId, entry, receipt);
+  const course = await saveReceipt(tx, accountId, entry, receipt);
   // After a repeat, the server's passages may be those of a later edit.
-  if (saved && entry.passages && !entry.maybeArrived) {
+  if (course && receipt.item && entry.passages && !entry.maybeArrived) {
     const fullText = { id: receipt.id, revision: receipt.item.revision, passages: entry.passages };
-    await saveReply(tx, entry.course, passagesKey(receipt.id), fullText, clock.now());
+    await saveReply(tx, course.ref, passagesKey(receipt.id), fullText, clock.now());
   }
 }
 
-async function recordRefusal(tx, entry, code) {
+async function recordRefusal(tx, claimed, code) {
+  // The server answers a repeat with its receipt, so its refusal shows that no attempt was accepted. A proxy's shows nothing.
+  const entry = { ...claimed, maybeArrived: claimed.maybeArrived && code === "refused" };
   const later = (await entriesOfItem(tx, entry.course, entry.itemId)).filter(({ seq }) => seq > entry.seq);
   await markEntry(tx, entry.seq, { maybeArrived: entry.maybeArrived, failure: code });
   await dropEntries(tx, settledByRefusal([entry, ...later], code));

@@ -1,5 +1,5 @@
 import { ApiError } from "@els/core/api/errors";
-import { itemEdit, newItem } from "@els/core/feedback/requests";
+import { hasText, itemEdit, newItem } from "@els/core/feedback/requests";
 import { passagesKey, readReply } from "@/database/cachedReplies";
 import { releaseHeldItems, saveItems } from "@/database/courseItems";
 import { ancestorsOf, findItem } from "@/database/itemQueries";
@@ -53,6 +53,7 @@ export async function edit({ tx, course, now }, itemId, content) {
   if (entries.some((entry) => entry.action === "delete")) throw new ApiError("item_deleted");
   const { fields, passages: given } = checked(itemEdit, { ...content, kind: item.kind, editId: newId() });
   const passages = given ?? (await unsentPassages(tx, entries));
+  if (!hasText(fields, passages?.length ?? item.passageCount)) throw new ApiError("invalid_request", "body: required");
   const creation = creationAmong(entries);
   await dropEntries(
     tx,

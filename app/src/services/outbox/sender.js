@@ -3,17 +3,18 @@ import { claimNext, deliver } from "./delivery";
 
 const STRIKES = 3;
 
-/** Empties one account's outbox, one entry at a time. Call `run()` on the result whenever there may be something to send. */
-export function createSender(session) {
+/** Empties one account's outbox, one entry at a time. `onAnswered(entries)` follows each run that got a receipt or a refusal. */
+export function createSender(session, onAnswered) {
   const serverErrors = new Map();
 
-  async function drain() {
+  async function drain(answered) {
     // An entry that crashes the server again and again stays pending, but must not hold up a submission behind it.
     const stuck = new Set();
     let setback = null;
     for (let entry; session.isOnline() && (entry = await claimNext(session, stuck));) {
       try {
         await deliver(session, entry);
+        answered.push(entry);
       } catch (error) {
         if (error.code !== "server_error") throw error;
         serverErrors.set(entry.seq, (serverErrors.get(entry.seq) ?? 0) + 1);
@@ -25,5 +26,10 @@ export function createSender(session) {
     if (setback) throw setback;
   }
 
-  return createRoutine(session, drain, { retries: true });
+  function send() {
+    const answered = [];
+    return drain(answered).finally(() => answered.length && onAnswered(answered));
+  }
+
+  return createRoutine(session, send, { retries: true });
 }
