@@ -1,4 +1,7 @@
 import { openDatabase } from "@/database/openDatabase";
+import { wordingFor } from "@/i18n/wording";
+import { createBackground } from "@/platform/background";
+import { createBluetooth } from "@/platform/bluetooth";
 import { environment } from "@/platform/environment";
 import { foreground } from "@/platform/foreground";
 import { network } from "@/platform/network";
@@ -6,7 +9,9 @@ import { askToSignIn } from "@/platform/signIn";
 import { openSqlite } from "@/platform/sqlite";
 import { tokenStorage } from "@/platform/tokenStorage";
 import { systemClock as clock } from "@/services/clock";
+import { hasExampleWeek, loadExampleWeek } from "@/services/demo/exampleWeek";
 import { openFeedback } from "@/services/feedback/openFeedback";
+import { createRecording } from "@/services/recorder/createRecording";
 import { createSettings } from "@/services/settings";
 
 /** Hands the platform's parts to the services. Screens reach the result through `useServices()`. */
@@ -15,5 +20,16 @@ export async function openServices() {
   const settings = await createSettings({ db, clock });
   const reach = { baseUrl: environment.backendUrl, fetch, network, foreground, tokenStorage, askToSignIn };
   const { account, backend, feedback } = await openFeedback({ db, clock, ...reach });
-  return { environment, db, clock, settings, network, foreground, account, backend, feedback };
+
+  const bluetooth = createBluetooth({ clock });
+  const background = createBackground({ texts: () => wordingFor(settings.get().language).t("live.notification") });
+  const recording = await createRecording({ db, clock, settings, bluetooth, background, lastAccountId: account.lastAccountId });
+  // The user may come back from the system's settings with Bluetooth allowed.
+  foreground.subscribe(({ active }) => active && recording.ring.refreshRadio());
+
+  const demo = environment.isDemo && {
+    simulator: bluetooth.simulator,
+    exampleWeek: { isLoaded: () => hasExampleWeek(db, clock.now()), load: () => loadExampleWeek({ db, clock }) },
+  };
+  return { environment, db, clock, settings, network, foreground, account, backend, feedback, ...recording, ...demo };
 }

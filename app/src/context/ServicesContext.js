@@ -1,6 +1,5 @@
 import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 const ServicesContext = createContext(null);
 
@@ -18,10 +17,10 @@ export function ServicesProvider({ services, children }) {
         refetchType: focusManager.isFocused() ? "active" : "none",
       }),
     );
-    const appState = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+    const stopFollowing = services.foreground.subscribe(({ active }) => focusManager.setFocused(active));
     return () => {
       stopWatching();
-      appState.remove();
+      stopFollowing();
     };
   }, [services, queries]);
 

@@ -1,22 +1,23 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { AppState } from "react-native";
+import { useServices } from "@/context/ServicesContext";
 
 /** Calls `read` every `ms` while the screen can be seen, and returns its latest result. `read` must be stable. */
 export function useTicking(read, ms) {
+  const { foreground } = useServices();
   const [value, setValue] = useState(read);
 
   useFocusEffect(
     useCallback(() => {
-      const refresh = () => AppState.currentState !== "background" && setValue(read());
+      const refresh = () => foreground.get().active && setValue(read());
       refresh();
       const timer = setInterval(refresh, ms);
-      const appState = AppState.addEventListener("change", refresh);
+      const stopFollowing = foreground.subscribe(refresh);
       return () => {
         clearInterval(timer);
-        appState.remove();
+        stopFollowing();
       };
-    }, [read, ms]),
+    }, [read, ms, foreground]),
   );
   return value;
 }

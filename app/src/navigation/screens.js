@@ -1,12 +1,22 @@
+import { AnalysisScreen } from "@/scenes/analysis/AnalysisScreen";
+import { SessionDetailScreen } from "@/scenes/analysis/SessionDetailScreen";
+import { DevicesScreen } from "@/scenes/devices/DevicesScreen";
 import { FeedbackScreen } from "@/scenes/feedback/FeedbackScreen";
+import { LiveScreen } from "@/scenes/live/LiveScreen";
+import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
 import { SettingsScreen } from "@/scenes/settings/SettingsScreen";
 
 export const TABS = [
+  { name: "Live", component: LiveScreen, icon: "pulse", needsRing: true },
+  { name: "Analysis", component: AnalysisScreen, icon: "chart-box-outline", needsRing: true },
   { name: "Feedback", component: FeedbackScreen, icon: "forum-outline" },
+  { name: "Devices", component: DevicesScreen, icon: "ring", needsRing: true },
   { name: "Settings", component: SettingsScreen, icon: "cog-outline" },
 ];
 
 export const STACK_SCREENS = {
   Consent: ConsentScreen,
+  MoodEntry: MoodEntryScreen,
+  SessionDetail: SessionDetailScreen,
 };

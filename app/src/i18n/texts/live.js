@@ -31,7 +31,8 @@ export default {
       interrupted: "The app was closed while it was recording. Everything up to then is saved.",
     },
     understood: "OK",
-    errors: {},
+    backgroundFailed: "Android didn't allow recording in the background. Keep the app open, or stop and start again.",
+    errors: { "no-ring": "The ring isn't connected. Please wait for it, or connect it under Devices." },
     notification: { title: "Recording", body: "Your ring's readings are being saved on this phone." },
   },
   de: {
@@ -66,7 +67,8 @@ export default {
       interrupted: "Die App wurde während der Aufzeichnung geschlossen. Alles bis dahin ist gespeichert.",
     },
     understood: "OK",
-    errors: {},
+    backgroundFailed: "Android hat die Aufzeichnung im Hintergrund nicht erlaubt. Lassen Sie die App geöffnet oder starten Sie die Aufzeichnung neu.",
+    errors: { "no-ring": "Der Ring ist nicht verbunden. Bitte warten Sie kurz oder verbinden Sie ihn unter „Geräte“." },
     notification: { title: "Aufzeichnung läuft", body: "Die Messwerte Ihres Rings werden auf diesem Telefon gespeichert." },
   },
 };

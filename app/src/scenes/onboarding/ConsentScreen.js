@@ -12,7 +12,7 @@ import { ConsentText } from "./ConsentText";
 export function ConsentScreen({ navigation }) {
   const { t, format } = useWording();
   const { confirm } = usePrompts();
-  const { settings, recorder, ring } = useServices();
+  const { settings } = useServices();
   const current = useSettings();
   const given = hasConsent(current);
 
@@ -22,10 +22,7 @@ export function ConsentScreen({ navigation }) {
   });
   const [withdraw] = useAction(async () => {
     const question = { title: t("consent.withdrawTitle"), body: t("consent.withdrawBody"), confirmLabel: t("consent.withdraw"), destructive: true };
-    if (!(await confirm(question))) return;
-    await recorder.stop();
-    await settings.withdrawConsent();
-    await ring.disconnect();
+    if (await confirm(question)) await settings.withdrawConsent();
   });
 
   const footer = given ? (

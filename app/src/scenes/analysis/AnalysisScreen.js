@@ -1,0 +1,41 @@
+import dayjs from "dayjs";
+import { useCallback, useState } from "react";
+import { IconButton } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { useColors, useWording } from "@/context/AppearanceContext";
+import { useServices } from "@/context/ServicesContext";
+import { useTicking } from "@/hooks/useTicking";
+import { DayView } from "./DayView";
+import { ExampleWeekOffer } from "./ExampleWeekOffer";
+import { PeriodPicker } from "./PeriodPicker";
+import { WeekView } from "./WeekView";
+
+export function AnalysisScreen({ navigation }) {
+  const { t } = useWording();
+  const colors = useColors();
+  const { clock, exampleWeek } = useServices();
+  const readToday = useCallback(() => dayjs(clock.now()).format("YYYY-MM-DD"), [clock]);
+  const today = useTicking(readToday, 60_000);
+  const [period, setPeriod] = useState("day");
+  // null stands for today, so that an app left open overnight moves on.
+  const [chosenDate, setChosenDate] = useState(null);
+  const date = chosenDate ?? today;
+
+  const addMood = (
+    <IconButton
+      icon="plus"
+      color="onSecondary"
+      label={t("analysis.addMood")}
+      onPress={() => navigation.navigate("MoodEntry", { canBackdate: true })}
+      style={{ width: 56, height: 56, borderRadius: 28, backgroundColor: colors.secondary }}
+    />
+  );
+
+  return (
+    <Screen title={t("common.tabs.Analysis")} floating={addMood}>
+      {exampleWeek && <ExampleWeekOffer onLoaded={() => setChosenDate(dayjs(today).subtract(1, "day").format("YYYY-MM-DD"))} />}
+      <PeriodPicker period={period} date={date} today={today} onPeriod={setPeriod} onDate={(next) => setChosenDate(next === today ? null : next)} />
+      {period === "day" ? <DayView date={date} /> : <WeekView date={date} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import dayjs from "dayjs";
+import { IconButton } from "@/components/Button";
+import { DateTimeInput } from "@/components/DateTimeInput";
+import { Segmented } from "@/components/Segmented";
+import { Fill, Row, Stack } from "@/components/Stack";
+import { useWording } from "@/context/AppearanceContext";
+
+const dateOf = (when) => dayjs(when).format("YYYY-MM-DD");
+const mondayOf = (date) => dateOf(dayjs(date).subtract((dayjs(date).day() + 6) % 7, "day"));
+
+/** Chooses a `period` (day or week) and a local `date` in it, never after `today`. */
+export function PeriodPicker({ period, date, today, onPeriod, onDate }) {
+  const { t } = useWording();
+  const isLatest = period === "day" ? date >= today : mondayOf(date) >= mondayOf(today);
+  const choose = (when) => onDate(dateOf(when) > today ? today : dateOf(when));
+  const periods = ["day", "week"].map((value) => ({ value, label: t(`analysis.${value}.name`) }));
+
+  return (
+    <Stack>
+      <Segmented label={t("analysis.period")} options={periods} value={period} onChange={onPeriod} />
+      <Row gap={4}>
+        <IconButton icon="chevron-left" label={t(`analysis.${period}.previous`)} onPress={() => choose(dayjs(date).subtract(1, period))} />
+        <Fill>
+          <DateTimeInput mode="date" label={t("analysis.date")} value={+dayjs(date)} max={+dayjs(today).endOf("day")} onChange={choose} />
+        </Fill>
+        <IconButton
+          icon="chevron-right"
+          label={t(`analysis.${period}.next`)}
+          disabled={isLatest}
+          onPress={() => choose(dayjs(date).add(1, period))}
+        />
+      </Row>
+    </Stack>
+  );
+}

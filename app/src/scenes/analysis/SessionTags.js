@@ -1,0 +1,17 @@
+import { Row } from "@/components/Stack";
+import { Tag } from "@/components/Tag";
+import { useWording } from "@/context/AppearanceContext";
+
+export function SessionTags({ session }) {
+  const { t } = useWording();
+  return (
+    <Row wrap gap={6}>
+      <Tag label={`${session.samplingRateHz} Hz`} />
+      {session.simulated ? <Tag tone="accent" icon="flask-outline" label={t(session.example ? "demo.example" : "demo.simulated")} /> : null}
+    </Row>
+  );
+}
+
+export function sessionSpan({ t, format }, { startedAt, endedAt }) {
+  return endedAt === null ? t("analysis.runningSince", { time: format.time(startedAt) }) : `${format.time(startedAt)}–${format.time(endedAt)}`;
+}

@@ -1,0 +1,55 @@
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { SimulatorAction } from "@/components/Simulator";
+import { Text } from "@/components/Text";
+import { useWording } from "@/context/AppearanceContext";
+import { usePrompts } from "@/context/PromptContext";
+import { useServices } from "@/context/ServicesContext";
+import { hasConsent } from "@/entities/settings";
+import { useAction } from "@/hooks/useAction";
+import { useStore } from "@/hooks/useStore";
+import { FoundRings } from "./FoundRings";
+import { PairedRing } from "./PairedRing";
+import { RadioNotice } from "./RadioNotice";
+
+export function DevicesScreen({ navigation }) {
+  const { t } = useWording();
+  const { confirm } = usePrompts();
+  const { ring, recorder, settings } = useServices();
+  const { radio, scanning, scanned, found, device, link, connectingId, error } = useStore(ring);
+  const others = found.filter(({ id }) => id !== device?.id);
+
+  const [scan] = useAction(ring.startScan, "devices.errors");
+  const [connect] = useAction(async (id) => {
+    // A connected ring measures and saves to its own memory, so consent comes before it.
+    if (!hasConsent(settings.get())) return navigation.navigate("Consent");
+    const switching = { title: t("devices.switchTitle"), body: t("devices.endsRecording"), confirmLabel: t("devices.connect") };
+    if (id === device?.id || !recorder.get().session || (await confirm(switching))) await ring.connect(id);
+  }, "devices.errors");
+
+  const nothingFound = others.length === 0 && (!device || (scanned && !scanning));
+  return (
+    <Screen title={t("common.tabs.Devices")} actions={<SimulatorAction />}>
+      <RadioNotice radio={radio} />
+      {error && <Notice tone="error" text={t(`devices.errors.${error}`, { defaultValue: t("devices.errors.other") })} />}
+      {device && <PairedRing device={device} link={link} onConnect={connect} />}
+      {scanning ? (
+        <Button kind="outlined" busy label={t("devices.stopScan")} onPress={ring.stopScan} />
+      ) : (
+        <Button kind={device ? "outlined" : "filled"} icon="bluetooth" label={t("devices.scan")} onPress={scan} />
+      )}
+      {others.length > 0 && <FoundRings rings={others} connectingId={connectingId} onConnect={connect} />}
+      {nothingFound ? (
+        <EmptyState
+          icon="ring"
+          title={t(`devices.${scanning ? "scanning" : device ? "noOther" : scanned ? "noneFound" : "nonePaired"}`)}
+          text={t("devices.firstPairing")}
+        />
+      ) : (
+        others.length > 0 && <Text variant="secondary">{t("devices.firstPairing")}</Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const batteryText = (t, { batteryPct }) => t("devices.battery", { level: batteryPct === null ? "–" : `${batteryPct} %` });
