@@ -33,6 +33,8 @@ export function createSessionTime(clock) {
     restart() {
       offset = knownWallOffset = wallOffset();
     },
+    /** For a time stamp during a silence, which the phone may have slept through. */
+    nowAfterSilence: () => now() + Math.max(0, Math.round(wallOffset() - knownWallOffset)),
     /** After a silence there is no reading to ask, and sleep is far likelier than a changed clock. */
     resume: () => reconcile(() => true),
     /** Whether a reading dated `ts` is believable. If not, the ring's clock needs setting. */

@@ -14,7 +14,7 @@ function parse(schema, input, code) {
 }
 
 /** The user's sessions and mood entries: what Analysis reads, and what the user may change. */
-export function createJournal({ db, clock, time, settings, recorder, lastAccountId }) {
+export function createJournal({ db, clock, settings, recorder, lastAccountId }) {
   function write(topics, work) {
     return db.write(topics, work).catch((cause) => {
       throw cause instanceof RecordingError ? cause : new RecordingError("storage", "The change could not be stored.", { cause });
@@ -23,7 +23,7 @@ export function createJournal({ db, clock, time, settings, recorder, lastAccount
 
   function present() {
     const { session } = recorder.get();
-    return session ? { ts: time.now(), sessionId: session.id } : { ts: clock.now(), sessionId: null };
+    return session ? { ts: recorder.now(), sessionId: session.id } : { ts: clock.now(), sessionId: null };
   }
 
   async function backdated(tx, ts) {

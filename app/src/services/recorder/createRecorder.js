@@ -32,6 +32,7 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
 
   const showStatus = () => store.set({ status: statusOf(ring.get(), stream.isFlowing()) });
   const stream = createLiveStream({ clock, time, onSamples: (samples, newestTs) => writer?.add(samples, newestTs), onFlow: showStatus });
+  const now = () => (stream.isFlowing() ? time.now() : time.nowAfterSilence());
   const announceSaved = () => [...savedListeners].forEach((listener) => listener());
 
   function adoptRange(next) {
@@ -41,7 +42,7 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
 
   /** Without a session nothing is scored, but Live still needs the range. If that fails, it keeps the last one. */
   function previewRange() {
-    const minute = floorTo(time.now(), MINUTE_MS);
+    const minute = floorTo(now(), MINUTE_MS);
     if (store.get().session || minute === previewMinute) return;
     previewMinute = minute;
     db.write([], (tx) => advanceRange(tx, minute)).then(adoptRange, () => {});
@@ -80,7 +81,7 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
     // Readings count from now on. Their saves queue up behind the session's row.
     stream.restart(samplingRateHz, session.startedAt);
     writer = createSessionWriter({ db, session, onRange: adoptRange, onSaved: announceSaved, onFailed: () => end("storage") });
-    store.set({ session, ended: null, backgroundFailed: false });
+    store.set({ session, backgroundFailed: false });
     try {
       await inserted;
     } catch (cause) {
@@ -88,6 +89,7 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
       store.set({ session: null });
       throw new RecordingError("storage", "The session could not be stored.", { cause });
     }
+    store.set({ ended: null });
     background.start().catch(() => store.set({ backgroundFailed: true }));
   }
 
@@ -96,13 +98,13 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
     if (!writer) return enqueue(() => {});
     stream.flush();
     const closing = writer;
-    const now = time.now();
+    const stoppedAt = now();
     writer = null;
     return enqueue(async () => {
       const complete = await closing.save();
-      const endedAt = await db.write(["sessions"], (tx) => closeOpenSession(tx, complete && !reason ? now : 0)).catch(() => null);
+      const endedAt = await db.write(["sessions"], (tx) => closeOpenSession(tx, complete && !reason ? stoppedAt : 0)).catch(() => null);
       const cause = complete && endedAt !== null ? reason : "storage";
-      store.set({ session: null, ended: cause ? { reason: cause, at: endedAt ?? now } : null });
+      store.set({ session: null, ended: cause ? { reason: cause, at: endedAt ?? stoppedAt } : null });
       followSettings();
       announceSaved();
       // A service that won't stop only leaves its notification behind.
@@ -162,6 +164,8 @@ export async function createRecorder({ db, clock, time, settings, ring, feed, ba
       savedListeners.add(listener);
       return () => savedListeners.delete(listener);
     },
+    /** The running session's time, which a change of the phone's clock doesn't move. */
+    now,
     liveView: (columns) => stream.view(range, columns),
     /** Forgets what is only in memory. */
     clear() {

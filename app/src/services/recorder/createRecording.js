@@ -9,7 +9,7 @@ export async function createRecording({ db, clock, settings, bluetooth, backgrou
   const time = createSessionTime(clock);
   const { ring, feed } = await createRing({ db, clock, time, settings, bluetooth });
   const recorder = await createRecorder({ db, clock, time, settings, ring, feed, background, simulated: bluetooth.simulated, lastAccountId });
-  const journal = createJournal({ db, clock, time, settings, recorder, lastAccountId });
+  const journal = createJournal({ db, clock, settings, recorder, lastAccountId });
   feed.reconnectPaired();
 
   /** For "delete all local data": stops recording, puts the ring in standby, forgets it, and empties the tables. */

@@ -42,7 +42,8 @@ export function createSessionWriter({ db, session, onRange, onSaved, onFailed })
       await db.write(announce ? ["sessions"] : [], (tx) => store(tx, samples));
     } catch {
       failed = true;
-      return onFailed();
+      onFailed();
+      return;
     }
     onSaved();
   }

@@ -50,7 +50,7 @@ export function createConnection({ bluetooth, clock, time, settings, store, tune
     if (wasConnected && settings.get().autoReconnect) keepTrying(target, "reconnecting");
     else if (retries) {
       closeLink();
-      retry();
+      retries.hurry();
     } else end(wasConnected ? "ring-lost" : "connect-failed");
   }
 
@@ -81,7 +81,7 @@ export function createConnection({ bluetooth, clock, time, settings, store, tune
       await saved;
     } catch (error) {
       if (link !== current) return;
-      if (isConnected()) dropped();
+      if (isConnected() || (retries && link.wasReached())) dropped();
       else if (retries) closeLink();
       else end(NOT_A_RING.includes(error.errorCode) ? "unsupported-ring" : "connect-failed");
     }

@@ -7,6 +7,7 @@ const { CHARACTERISTICS, MODES, RING_RATES } = nuanic;
 export function createLink({ manager, id, onReading, onWear, onDrop }) {
   const subscriptions = [];
   let closed = false;
+  let reached = false;
 
   function whileOpen(action) {
     if (closed) throw new Error("The link is closed.");
@@ -42,6 +43,7 @@ export function createLink({ manager, id, onReading, onWear, onDrop }) {
         // iOS hands a restored connection back as it is.
         if (error.errorCode !== BLE_ERRORS.alreadyConnected) throw error;
       });
+      reached = true;
       whileOpen(() => subscriptions.push(manager.onDeviceDisconnected(id, dropped)));
       await manager.discoverAllServicesAndCharacteristicsForDevice(id);
       // The first read waits for bonding, so it comes before anything that must be on time.
@@ -57,6 +59,7 @@ export function createLink({ manager, id, onReading, onWear, onDrop }) {
       const wear = nuanic.decodeWear(await read("wear"));
       whileOpen(() => onWear(wear));
     },
+    wasReached: () => reached,
     readBattery,
     setClock: (ts) => write("clock", nuanic.encodeClock(ts)),
     /** Returns whether the ring took the rate. */

@@ -2,10 +2,12 @@ import { startStopwatch } from "@/entities/sessionTime";
 
 const RETRY_MS = 5000;
 const GIVE_UP_MS = 120_000;
+const MOST_HURRIED = 3;
 
 /** Calls `attempt` every 5 s, and `giveUp` after 2 minutes, until stopped. */
 export function startRetries({ clock, attempt, giveUp }) {
   const elapsed = startStopwatch(clock);
+  let hurried = [];
   const cancelDeadline = clock.after(GIVE_UP_MS, giveUp);
   let cancelNext = clock.after(RETRY_MS, function retry() {
     cancelNext = clock.after(RETRY_MS, retry);
@@ -15,6 +17,11 @@ export function startRetries({ clock, attempt, giveUp }) {
   return {
     /** A locked iPhone runs no timers, so whoever is woken asks the clock. */
     isOverdue: () => elapsed() > GIVE_UP_MS,
+    /** An attempt broke off half-way. Without timers no other would follow, so this makes one now, but never in a tight loop. */
+    hurry() {
+      hurried = [...hurried.filter((at) => elapsed() - at < RETRY_MS), elapsed()];
+      if (hurried.length <= MOST_HURRIED) attempt();
+    },
     stop() {
       cancelDeadline();
       cancelNext();
