@@ -33,7 +33,9 @@ const settings = z.object({
 
 /** Reads the settings from environment variables. An empty variable counts as unset. */
 export function readConfig(env, { demo = false } = {}) {
-  const result = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== "")));
+  // Anyone can sign in to the demo. Settings that were meant for a real server must not publish it, or put it into that database.
+  const applies = ([name, value]) => value !== "" && (!demo || ["PORT", "DATA_DIR"].includes(name));
+  const result = settings.safeParse(Object.fromEntries(Object.entries(env).filter(applies)));
   if (!result.success) throw new OperatorError(result.error.issues.map(({ path, message }) => `${path[0]}: ${message}`).join("\n"));
   const { HOST, PORT, PUBLIC_URL, DATA_DIR, DATABASE_URL, TRUST_PROXY } = result.data;
   return {
@@ -42,11 +44,17 @@ export function readConfig(env, { demo = false } = {}) {
     port: PORT,
     publicUrl: PUBLIC_URL?.origin,
     dataDir: resolve(DATA_DIR ?? (demo ? "data/demo" : "data/server")),
-    // A variable that was meant for a real server must not fill its database with demo accounts.
-    databaseUrl: demo ? undefined : DATABASE_URL,
+    databaseUrl: DATABASE_URL,
     trustProxy: TRUST_PROXY,
+    passwordCost: 10,
     webDir: fileURLToPath(new URL("../../build/web", import.meta.url)),
   };
+}
+
+/** HTTPS means a proxy. Unless it is named, everyone would share its address and its rate limits. */
+export function requireKnownProxy(config) {
+  if (!config.publicUrl?.startsWith("https:") || config.trustProxy.length) return config;
+  throw new OperatorError('TRUST_PROXY: must name the proxy that serves PUBLIC_URL, such as "loopback" for one on this machine');
 }
 
 /** Where browsers reach this server. The first is the one that links are made with. */

@@ -1,25 +1,40 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { createApp } from "./app.js";
 import { systemClock } from "./clock.js";
 import { originsOf } from "./config.js";
 import { openDatabase } from "./database/openDatabase.js";
+import { seedDemo } from "./demo/seed.js";
+import { startHousekeeping } from "./housekeeping.js";
+import { drain, listen } from "./httpServer.js";
 import { createLog } from "./log.js";
+import { openChannel } from "./operator/channel.js";
+import { runCommand } from "./operator/commands.js";
+import { createPasswords } from "./services/accounts/passwords.js";
 
-/** Opens the database and listens. */
+/** Opens the database and listens. `close()` finishes open requests first. */
 export async function startServer(settings, { clock = systemClock, log = createLog() } = {}) {
-  const database = await openDatabase(settings, log);
-  const server = createServer();
-  await once(server.listen(settings.port, settings.host), "listening");
-  const config = { ...settings, port: server.address().port };
-  server.on("request", createApp({ db: database.db, clock, config, log }));
-  return {
-    db: database.db,
-    config,
-    url: originsOf(config)[0],
-    async close() {
-      await new Promise((resolve) => server.close(resolve));
-      await database.close();
-    },
-  };
+  const closers = [];
+  async function close() {
+    while (closers.length) await closers.pop()();
+  }
+
+  try {
+    const database = await openDatabase(settings, log);
+    const { db } = database;
+    closers.push(database.close, startHousekeeping({ database, clock, log }));
+    if (settings.demo) await seedDemo(db, clock.now());
+
+    const passwords = createPasswords(settings);
+    closers.push(passwords.close);
+
+    const server = await listen(settings);
+    closers.push(() => drain(server));
+    const config = { ...settings, port: server.address().port };
+    server.on("request", createApp({ db, clock, config, log, passwords }));
+
+    if (!config.databaseUrl) closers.push(await openChannel(config.dataDir, (order) => runCommand(order, { database, clock, config })));
+    return { db, config, url: originsOf(config)[0], close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -11,10 +11,10 @@ async function openEngine({ databaseUrl, dataDir }, log) {
 }
 
 /** Anyone can sign in to a demo, so a database is one or the other for life. */
-async function claim(tx, demo) {
+async function claim(tx, demo, eitherKind) {
   await tx.query(`INSERT INTO "Installation" VALUES (1, $1) ON CONFLICT DO NOTHING`, [demo]);
   const { rows } = await tx.query(`SELECT "demo" FROM "Installation"`);
-  if (rows[0].demo === demo) return;
+  if (eitherKind || rows[0].demo === demo) return;
   throw new OperatorError(
     demo
       ? "This data belongs to a real server, so the demo won't open it. Choose another DATA_DIR."
@@ -22,18 +22,18 @@ async function claim(tx, demo) {
   );
 }
 
-/** Opens and migrates the database. `db` is the Prisma client. */
-export async function openDatabase(config, log) {
+/** Opens and migrates the database. `db` is the Prisma client. With `eitherKind`, it may be a demo's or a real server's. */
+export async function openDatabase(config, log, { eitherKind } = {}) {
   const engine = await openEngine(config, log);
   try {
     await engine.transaction(async (tx) => {
       await migrate(tx);
-      await claim(tx, config.demo);
+      await claim(tx, config.demo, eitherKind);
     });
   } catch (error) {
     await engine.close();
     throw error;
   }
   const db = new PrismaClient({ adapter: engine.adapter, transactionOptions: TRANSACTION_LIMITS });
-  return { db, tidy: engine.tidy, close: () => db.$disconnect().finally(engine.close) };
+  return { db, tidy: engine.tidy, copyTo: engine.copyTo, close: () => db.$disconnect().finally(engine.close) };
 }

@@ -19,28 +19,28 @@ export async function startSignIn(db, { userId, now }) {
   return tokens;
 }
 
-/**
- * Trades a refresh token for a new pair, or returns null. A token can be traded again until one of its successors is, because
- * the reply may have been lost. Any older token shows that two parties hold this sign-in, and ends it for both.
- */
-export function refreshSignIn(db, { refreshToken, now }) {
-  const refreshHash = hashOf(refreshToken);
-  return db.$transaction(async (tx) => {
-    const pair = await tx.tokenPair.findUnique({ where: { refreshHash } });
-    if (!pair || later(pair.issuedAt, REFRESH_LIFETIME) <= now) return null;
+export async function findRefreshToken(db, { refreshToken, now }) {
+  const pair = await db.tokenPair.findUnique({ where: { refreshHash: hashOf(refreshToken) } });
+  return pair && later(pair.issuedAt, REFRESH_LIFETIME) > now ? pair : null;
+}
 
-    const { count } = await tx.signIn.updateMany({
-      where: { id: pair.signInId, lastRefreshHash: { in: [refreshHash, pair.parentHash] } },
-      data: { lastRefreshHash: refreshHash, refreshedAt: now },
-    });
-    if (count === 0) {
-      await tx.signIn.deleteMany({ where: { id: pair.signInId } });
-      return null;
-    }
-    const { tokens, row } = newPair(now);
-    await tx.tokenPair.create({ data: { ...row, parentHash: refreshHash, signInId: pair.signInId } });
-    return tokens;
+/**
+ * A refresh token can be spent again until one of its successors is, because the reply may have been lost. Any older token
+ * shows that two parties hold this sign-in, and ends it for both. Returns whether the token was still good.
+ */
+export async function spendRefreshToken(db, { pair, now }) {
+  const { count } = await db.signIn.updateMany({
+    where: { id: pair.signInId, lastRefreshHash: { in: [pair.refreshHash, pair.parentHash] } },
+    data: { lastRefreshHash: pair.refreshHash, refreshedAt: now },
   });
+  if (count === 0) await db.signIn.deleteMany({ where: { id: pair.signInId } });
+  return count === 1;
+}
+
+export async function continueSignIn(db, { pair, now }) {
+  const { tokens, row } = newPair(now);
+  await db.tokenPair.create({ data: { ...row, parentHash: pair.refreshHash, signInId: pair.signInId } });
+  return tokens;
 }
 
 /** Ends the sign-in that a refresh or access token belongs to. */

@@ -1,0 +1,17 @@
+import { existsSync } from "node:fs";
+import { isAbsolute, relative } from "node:path";
+import { OperatorError } from "../operatorError.js";
+
+export const backupCommand = {
+  usage: "backup <folder>",
+  description: "copy the embedded database to a new folder, which can serve as a DATA_DIR",
+  async run({ database, config, args: [typed], resolvePath }) {
+    if (config.databaseUrl) throw new OperatorError('Back up PostgreSQL with its own tool: pg_dump --format=custom --file=FILE "$DATABASE_URL"');
+    const folder = resolvePath(typed);
+    const fromData = relative(config.dataDir, folder);
+    if (!fromData.startsWith("..") && !isAbsolute(fromData)) throw new OperatorError(`Choose a folder outside ${config.dataDir}.`);
+    if (existsSync(folder)) throw new OperatorError(`${folder} exists already. Name a new folder.`);
+    await database.copyTo(folder);
+    return `Backed up to ${folder}`;
+  },
+};
