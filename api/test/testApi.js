@@ -25,7 +25,7 @@ export async function startTestApi({ now = "2026-10-19T08:00:00Z", ...overrides 
   const { info, failure } = createLog((line) => logged.push(line));
   const log = { info, failure: (what, error) => (failures.push(error), failure(what, error)) };
 
-  const config = { ...readConfig({ PORT: "0", DATA_DIR: dataDir }), databaseUrl, webDir: join(dataDir, "web"), ...overrides };
+  const config = { ...readConfig({ PORT: "0", DATA_DIR: dataDir }), databaseUrl, webDir: join(dataDir, "web"), passwordCost: 4, ...overrides };
   const server = await startServer(config, { clock, log });
   const http = supertest(`http://127.0.0.1:${server.config.port}`);
 

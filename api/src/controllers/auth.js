@@ -31,7 +31,8 @@ export function authRouter(context) {
 
   for (const path of [OAUTH_PATHS.token, OAUTH_PATHS.refresh]) {
     router.post(path, readForm, async (req, res) => {
-      if (!tokenForm.safeParse(req.body).success) return refuse(res, "Send an application/x-www-form-urlencoded form that names each parameter once.");
+      if (!tokenForm.safeParse(req.body).success)
+        return refuse(res, "Send an application/x-www-form-urlencoded form that names each parameter once.");
       const { status, body } = await oauth.token(req);
       res.status(status).json(body);
     });
@@ -47,5 +48,8 @@ export function authRouter(context) {
 }
 
 export function authAssets() {
-  return express.Router().use("/auth/assets", express.static(ASSETS)).use("/auth/assets/fonts", express.static(FONTS, { maxAge: "30d" }));
+  return express
+    .Router()
+    .use("/auth/assets", express.static(ASSETS))
+    .use("/auth/assets/fonts", express.static(FONTS, { maxAge: "30d" }));
 }

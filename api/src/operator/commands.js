@@ -7,12 +7,7 @@ import { backupCommand } from "./backupCommand.js";
  * descriptions. `run({ db, config, now, args, options, resolvePath })` returns what to print, or throws OperatorError. It may run
  * in the server's process, so it prints nothing itself, and passes typed paths through `resolvePath`.
  */
-export const COMMANDS = [
-  inviteTeacherCommand,
-  resetPasswordCommand,
-  findUserCommand,
-  backupCommand,
-];
+export const COMMANDS = [inviteTeacherCommand, resetPasswordCommand, findUserCommand, backupCommand];
 
 export function runCommand({ usage, args, options, cwd }, { database, clock, config }) {
   const { run } = COMMANDS.find((command) => command.usage === usage);

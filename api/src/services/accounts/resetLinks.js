@@ -12,7 +12,8 @@ export async function issueReset(db, { userId, now }) {
   return secret;
 }
 
-export const findReset = (db, { secret, now }) => db.resetLink.findUnique({ where: { hash: hashOf(secret), expiresAt: { gt: now } }, include: { user: true } });
+export const findReset = (db, { secret, now }) =>
+  db.resetLink.findUnique({ where: { hash: hashOf(secret), expiresAt: { gt: now } }, include: { user: true } });
 
 /** Also signs the user out everywhere, since someone else may have known the old password. Throws FormError. */
 export async function resetPassword({ db, passwords }, { hash, userId }, form) {
