@@ -2,6 +2,7 @@ import { openDatabase } from "@/database/openDatabase";
 import { wordingFor } from "@/i18n/wording";
 import { createBackground } from "@/platform/background";
 import { createBluetooth } from "@/platform/bluetooth";
+import { createDemo } from "@/platform/demo";
 import { environment } from "@/platform/environment";
 import { foreground } from "@/platform/foreground";
 import { network } from "@/platform/network";
@@ -9,7 +10,6 @@ import { askToSignIn } from "@/platform/signIn";
 import { openSqlite } from "@/platform/sqlite";
 import { tokenStorage } from "@/platform/tokenStorage";
 import { systemClock as clock } from "@/services/clock";
-import { hasExampleWeek, loadExampleWeek } from "@/services/demo/exampleWeek";
 import { openFeedback } from "@/services/feedback/openFeedback";
 import { createRecording } from "@/services/recorder/createRecording";
 import { createSettings } from "@/services/settings";
@@ -27,9 +27,6 @@ export async function openServices() {
   // The user may come back from the system's settings with Bluetooth allowed.
   foreground.subscribe(({ active }) => active && recording.ring.refreshRadio());
 
-  const demo = environment.isDemo && {
-    simulator: bluetooth.simulator,
-    exampleWeek: { isLoaded: () => hasExampleWeek(db, clock.now()), load: () => loadExampleWeek({ db, clock }) },
-  };
+  const demo = createDemo({ db, clock, bluetooth });
   return { environment, db, clock, settings, network, foreground, account, backend, feedback, ...recording, ...demo };
 }

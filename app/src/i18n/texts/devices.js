@@ -30,7 +30,15 @@ export default {
       off: { title: "Bluetooth is off", text: "Switch it on, so that the app can reach your ring." },
       unsupported: { title: "Bluetooth isn't available", text: "This device has no Bluetooth Low Energy." },
     },
-    errors: { other: "The ring could not be reached. Keep it close to the phone and try again." },
+    errors: {
+      "connect-failed": "The ring could not be reached. Keep it close to the phone and try again.",
+      "ring-lost": "The ring was out of reach for 2 minutes. Connect again once it is near and charged.",
+      "unsupported-ring": "This device is not a supported ring.",
+      "scan-failed": "The scan could not start. Wait half a minute, then try again.",
+      "location-off": "This Android version finds rings only while location is switched on. The app doesn't read it.",
+      "rate-refused": "The ring kept another rate, so recordings may have gaps. Disconnect it and connect again.",
+      storage: "The pairing could not be saved. Free some storage and connect again.",
+    },
   },
   de: {
     scan: "Suchen",
@@ -64,6 +72,14 @@ export default {
       off: { title: "Bluetooth ist aus", text: "Schalten Sie es ein, damit die App Ihren Ring erreicht." },
       unsupported: { title: "Bluetooth nicht verfügbar", text: "Dieses Gerät hat kein Bluetooth Low Energy." },
     },
-    errors: { other: "Der Ring war nicht erreichbar. Halten Sie ihn nah ans Telefon und versuchen Sie es erneut." },
+    errors: {
+      "connect-failed": "Der Ring war nicht erreichbar. Halten Sie ihn nah ans Telefon und versuchen Sie es erneut.",
+      "ring-lost": "Der Ring war 2 Minuten lang außer Reichweite. Verbinden Sie ihn erneut, sobald er nah und geladen ist.",
+      "unsupported-ring": "Dieses Gerät ist kein unterstützter Ring.",
+      "scan-failed": "Die Suche konnte nicht starten. Warten Sie eine halbe Minute und versuchen Sie es erneut.",
+      "location-off": "Diese Android-Version findet Ringe nur bei eingeschaltetem Standort. Die App liest ihn nicht.",
+      "rate-refused": "Der Ring hat eine andere Rate behalten. Aufzeichnungen können Lücken haben. Trennen Sie ihn und verbinden Sie ihn neu.",
+      storage: "Die Kopplung konnte nicht gespeichert werden. Geben Sie Speicher frei und verbinden Sie den Ring erneut.",
+    },
   },
 };

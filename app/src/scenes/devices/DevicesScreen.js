@@ -21,19 +21,19 @@ export function DevicesScreen({ navigation }) {
   const { radio, scanning, scanned, found, device, link, connectingId, error } = useStore(ring);
   const others = found.filter(({ id }) => id !== device?.id);
 
-  const [scan] = useAction(ring.startScan, "devices.errors");
+  const [scan] = useAction(ring.startScan);
   const [connect] = useAction(async (id) => {
     // A connected ring measures and saves to its own memory, so consent comes before it.
     if (!hasConsent(settings.get())) return navigation.navigate("Consent");
     const switching = { title: t("devices.switchTitle"), body: t("devices.endsRecording"), confirmLabel: t("devices.connect") };
     if (id === device?.id || !recorder.get().session || (await confirm(switching))) await ring.connect(id);
-  }, "devices.errors");
+  });
 
   const nothingFound = others.length === 0 && (!device || (scanned && !scanning));
   return (
     <Screen title={t("common.tabs.Devices")} actions={<SimulatorAction />}>
       <RadioNotice radio={radio} />
-      {error && <Notice tone="error" text={t(`devices.errors.${error}`, { defaultValue: t("devices.errors.other") })} />}
+      {error && <Notice tone="error" text={t(`devices.errors.${error}`, { defaultValue: t("devices.errors.connect-failed") })} />}
       {device && <PairedRing device={device} link={link} onConnect={connect} />}
       {scanning ? (
         <Button kind="outlined" busy label={t("devices.stopScan")} onPress={ring.stopScan} />
