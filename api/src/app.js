@@ -4,6 +4,7 @@ import express from "express";
 import { authAssets, authRouter } from "./controllers/auth.js";
 import { controllers } from "./controllers/index.js";
 import { webApp } from "./controllers/webApp.js";
+import { serveOpenApi } from "./controllers/openApi.js";
 import { replyWithRefusal, unknownRoute } from "./middlewares/errors.js";
 import { mountRoutes } from "./middlewares/mountRoutes.js";
 import { requestLog } from "./middlewares/requestLog.js";
@@ -24,6 +25,7 @@ export function createApp(context) {
     await db.$queryRaw`SELECT 1`;
     res.json({ ok: true, data: null });
   });
+  app.get("/openapi.json", serveOpenApi);
   app.use(mountRoutes(routes, controllers, context));
   app.use(webApp(config));
   app.use(unknownRoute);

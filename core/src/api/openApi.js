@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ERROR_STATUS } from "./errors.js";
+import { CLIENT_ID, OAUTH_PATHS } from "./oauth.js";
 import { refusal, success } from "./route.js";
 
 function jsonSchema(schema, io) {
@@ -19,14 +20,22 @@ const operationOf = (route) => ({
   operationId: route.name,
   summary: route.summary,
   tags: [route.area],
-  security: route.signedIn ? [{ bearer: [] }] : [],
+  security: route.signedIn ? [{ signIn: [] }] : [],
   parameters: [...parametersOf(route.params, "path"), ...parametersOf(route.query, "query")],
   requestBody: route.body && { required: true, content: json(jsonSchema(route.body, "input")) },
   responses: {
-    200: { description: "Done", content: json(jsonSchema(success(route.reply), "output")) },
+    200: { description: "Done", content: json(jsonSchema(success(route.reply ?? z.null()), "output")) },
     default: { description: "Refused", content: json({ $ref: "#/components/schemas/Refusal" }) },
   },
 });
+
+const signIn = {
+  type: "oauth2",
+  description: `Code with PKCE (S256) for the public client "${CLIENT_ID}". POST ${OAUTH_PATHS.revoke} signs out.`,
+  flows: {
+    authorizationCode: { authorizationUrl: OAUTH_PATHS.authorize, tokenUrl: OAUTH_PATHS.token, refreshUrl: OAUTH_PATHS.refresh, scopes: {} },
+  },
+};
 
 /** The OpenAPI 3.1 document of a route table. */
 export function openApiDocument(routes) {
@@ -40,7 +49,7 @@ export function openApiDocument(routes) {
     info: { title: "Emotion Learning Study API", version: "1.0.0" },
     paths,
     components: {
-      securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
+      securitySchemes: { signIn },
       schemas: { Refusal: jsonSchema(refusal.extend({ code: z.enum(Object.keys(ERROR_STATUS)) }), "output") },
     },
   };
