@@ -29,6 +29,7 @@ const TOGGLES = {
 /** `flag` is "pinned", "hidden", "answered" or "meToo". */
 export function refusalToToggle(role, flag, item) {
   if (role !== TOGGLES[flag].role) return role === "teacher" ? "students_only" : "teachers_only";
-  if (item.deleted) return "item_deleted";
+  // Hiding also covers the replies, so it must stay reversible on a placeholder.
+  if (item.deleted && flag !== "hidden") return "item_deleted";
   return TOGGLES[flag].fits(item) ? null : "wrong_kind";
 }

@@ -4,24 +4,25 @@ import { openQuestions } from "@els/core/feedback/questions";
 import { audiencesOf } from "./access.js";
 import { viewItems } from "./viewing.js";
 
-const START = { stamp: 0n, itemId: "00000000-0000-0000-0000-000000000000" };
-const CURSOR = /^(student|teacher)\.(\d{1,18})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
+const START = { stamp: 0n, itemId: LAST_ID };
+const CURSOR = /^(student|teacher)\.(\d{1,18})(?:\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}))?$/;
 
-const cursorAt = (viewer, { stamp, itemId }) => `${viewer.role}.${stamp}.${itemId}`;
+/** A cursor names an item only where a page ends amid the changes of one write. */
+const cursorAt = (viewer, stamp, itemId) => `${viewer.role}.${stamp}${itemId ? `.${itemId}` : ""}`;
 
 function readCursor(cursor) {
-  const [, role, stamp, itemId] = CURSOR.exec(cursor) ?? [];
+  const [, role, stamp, itemId = LAST_ID] = CURSOR.exec(cursor) ?? [];
   if (!role) throw new ApiError("invalid_request", "query.cursor: This is not a cursor from this server.");
   return { role, stamp: BigInt(stamp), itemId };
 }
 
-async function newestChange(db, viewer) {
-  const [newest] = await db.$queryRaw`
-    SELECT f.* FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (
-      SELECT stamp, "itemId" FROM "FeedEntry" WHERE "courseId" = ${viewer.courseId}::uuid AND audience = a.name
-      ORDER BY stamp DESC, "itemId" DESC LIMIT 1
-    ) f ORDER BY stamp DESC, "itemId" DESC LIMIT 1`;
-  return newest ?? START;
+async function newestStamp(db, viewer) {
+  const [{ stamp }] = await db.$queryRaw`
+    SELECT max(f.stamp) AS stamp FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (
+      SELECT stamp FROM "FeedEntry" WHERE "courseId" = ${viewer.courseId}::uuid AND audience = a.name ORDER BY stamp DESC LIMIT 1
+    ) f`;
+  return stamp ?? START.stamp;
 }
 
 /** The viewer's newest `{ itemId, position }` before a position. */
@@ -42,7 +43,7 @@ export async function pageOf(db, viewer, entries, limit) {
 
 export async function listItems(db, viewer, { before = Number.MAX_SAFE_INTEGER, limit }) {
   // The cursor is taken first: a write in between then arrives twice rather than never.
-  const cursor = cursorAt(viewer, await newestChange(db, viewer));
+  const cursor = cursorAt(viewer, await newestStamp(db, viewer));
   return { ...(await pageOf(db, viewer, await entriesBefore(db, viewer, before, limit + 1), limit)), cursor };
 }
 
@@ -60,7 +61,15 @@ export async function listChanges(db, viewer, { cursor, limit }) {
   const unseen = new Set(page.map((entry) => entry.itemId));
   const items = (await viewItems(db, viewer, [...unseen])).reverse();
   for (const item of items) unseen.delete(item.id);
-  return { items, removed: from === START ? [] : [...unseen], cursor: cursorAt(viewer, page.at(-1) ?? from), more: entries.length > limit, reset };
+  const last = page.at(-1) ?? from;
+  const next = entries[limit];
+  return {
+    items,
+    removed: from === START ? [] : [...unseen],
+    cursor: cursorAt(viewer, last.stamp, next?.stamp === last.stamp ? last.itemId : null),
+    more: next !== undefined,
+    reset,
+  };
 }
 
 export async function listOpenQuestions(db, viewer) {
