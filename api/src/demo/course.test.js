@@ -1,16 +1,14 @@
 import { expect, test } from "@jest/globals";
 import { startTestApi } from "../../test/testApi.js";
-import { seedDemoCourse } from "./course.js";
 
 test("the demo course is lived in, and nothing in it lies in the future just after midnight", async () => {
   const now = new Date(2026, 9, 26, 0, 5);
-  const api = await startTestApi({ now });
+  const api = await startTestApi({ now, demo: true });
   try {
-    const teacher = await api.createUser({ role: "teacher" });
-    const students = await Promise.all(Array.from({ length: 8 }, () => api.createUser({ role: "student" })));
-    await seedDemoCourse({ db: api.db, teacher, students, now });
+    const teacher = await api.createUser({ role: "teacher", username: "demo-teacher" });
+    const student = await api.createUser({ role: "student", username: "demo-student-1" });
 
-    const [{ id: courseId, nextDue }] = await api.data(students[0], "listCourses");
+    const [{ id: courseId, nextDue }] = await api.data(student, "listCourses");
     expect(nextDue.title).toBe("Measure something ten times");
     const { items } = await api.data(teacher, "listItems", { params: { courseId } });
     const times = items.map((item) => item.createdAt);
