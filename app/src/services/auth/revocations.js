@@ -1,10 +1,12 @@
+import { createQueue } from "@/services/queue";
+
 const KEY = "revocations";
 // Secure storage takes about 2 KB a key.
 const MOST_KEPT = 10;
 
 /** Revokes the refresh tokens of ended sign-ins. Those of a sign-out without a network wait in secure storage. */
 export function createRevocations({ storage, oauth, connection }) {
-  let tail = Promise.resolve();
+  const inTurn = createQueue();
 
   async function work(added) {
     let waiting = [...((await storage.read(KEY)) ?? []), ...added].slice(-MOST_KEPT);
@@ -16,7 +18,7 @@ export function createRevocations({ storage, oauth, connection }) {
     }
   }
 
-  const revoke = (...tokens) => (tail = tail.then(() => work(tokens)).catch(() => {}));
+  const revoke = (...tokens) => inTurn(() => work(tokens)).catch(() => {});
   connection.subscribe(({ status }) => status === "online" && revoke());
   revoke();
   return revoke;

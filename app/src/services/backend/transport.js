@@ -10,7 +10,7 @@ const CODE_BY_STATUS = { 401: "unauthorized", 408: "unreachable", 413: "too_larg
 
 function parseJson(text) {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text || "{}");
   } catch {
     return null;
   }
