@@ -8,6 +8,8 @@ test.each([
   ["plain", "t_ms,eda_us\n0,2\n250,0.5\n"],
   ["a BOM and CRLF", "\uFEFFt_ms,eda_us\r\n0,2\r\n250,0.5"],
   ["spaces, quotes and blank lines", '\n t_ms , "eda_us" \n\n 0 , 2.0\n , \n"250",5e-1 \n  \n'],
+  ["semicolons", "t_ms; eda_us\n0;2\n250;0.5"],
+  ["tabs", "t_ms\teda_us\n0\t2\n250\t0.5"],
   ["other columns", "EDA_US,note,t_ms\n2,a,0\n.5,,250,\n"],
 ])("a file with %s reads the same", (_name, text) => {
   expect(parseRecording(text)).toEqual([
@@ -18,7 +20,8 @@ test.each([
 
 test.each([
   ["", /Line 1: expected the header/],
-  ["t_ms;eda_us\n0;2", /Line 1: expected the header t_ms,eda_us, found "t_ms;eda_us"/],
+  ["time,eda\n0,2", /Line 1: expected the header t_ms,eda_us, found "time,eda"/],
+  ["t_ms;eda_us\n1.000;2", /Line 2: t_ms must be whole/],
   ["t_ms,eda_us\n\n0,2,5", /Line 3: 3 values under 2 headings/],
   ['t_ms,eda_us\n0,"2,5"', /Line 2: eda_us must be a number/],
   ["t_ms,eda_us\n0,2\n250", /Line 3: eda_us must be a number/],

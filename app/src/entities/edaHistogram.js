@@ -11,6 +11,17 @@ const LEARNING_MS = 10 * MINUTE_MS;
 /** The history that counts for the minute that starts at `startTs`. */
 export const rangeWindow = (startTs) => ({ from: floorTo(startTs - 7 * DAY_MS, HOUR_MS), to: startTs });
 
+function pageOf(pages, page) {
+  if (!pages.has(page)) pages.set(page, new Int32Array(PAGE_BINS));
+  return pages.get(page);
+}
+
+/** Adds one page's `bins` to `pages`, or with a `sign` of -1 subtracts them. */
+export function addPage(pages, page, bins, sign = 1) {
+  const sum = pageOf(pages, page);
+  for (let bin = 0, { length } = bins; bin < length; bin++) sum[bin] += sign * bins[bin];
+}
+
 /** Adds samples of `weightMs` each (negative to remove them) to `pages`, a Map from page number to bins. */
 export function addToHistogram(pages, edas, weightMs) {
   const binUnits = BIN_UNITS;
@@ -21,8 +32,7 @@ export function addToHistogram(pages, edas, weightMs) {
     const eda = edas[index];
     if (eda < pageStart || eda >= pageEnd) {
       const page = Math.floor(eda / PAGE_UNITS);
-      if (!pages.has(page)) pages.set(page, new Int32Array(PAGE_BINS));
-      bins = pages.get(page);
+      bins = pageOf(pages, page);
       pageStart = page * PAGE_UNITS;
       pageEnd = pageStart + PAGE_UNITS;
     }

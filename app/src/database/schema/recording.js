@@ -76,9 +76,12 @@ export const RECORDING_SCHEMA = `
   CREATE INDEX peaks_by_session ON peaks (session_id);
 
   CREATE TABLE histogram_pages (
-    page INTEGER PRIMARY KEY,
+    -- The start of an hour, or -1 for the sum of all hours.
+    hour_ts INTEGER NOT NULL,
+    page INTEGER NOT NULL,
     recorded_ms INTEGER NOT NULL,
-    bins BLOB NOT NULL
+    bins BLOB NOT NULL,
+    UNIQUE (hour_ts, page)
   );
 
   CREATE TABLE mood_entries (
