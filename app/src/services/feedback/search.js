@@ -1,29 +1,21 @@
-import { MAX_PASSAGES_PER_HIT, MAX_QUERY_CHARS, PAGE_SIZE } from "@els/core/feedback/limits";
+import { MAX_QUERY_CHARS, PAGE_SIZE } from "@els/core/feedback/limits";
 import { matchesTerms, searchTerms, searchTextOf } from "@els/core/feedback/search";
-import { searchFullTexts, searchTextOfPassage } from "@/database/cachedReplies";
+import { searchPassages } from "@/database/cachedReplies";
 import { itemsByIds, searchItems } from "@/database/itemQueries";
 import { entriesOfCourse } from "@/database/outbox";
 import { viewsOf } from "./views";
 
 export const trimQuery = (query) => query.trim().slice(0, MAX_QUERY_CHARS);
 
-function passageHits(passages, terms) {
-  const hits = [];
-  for (const passage of passages) {
-    if (matchesTerms(searchTextOfPassage(passage), terms) && hits.push(passage) === MAX_PASSAGES_PER_HIT) break;
-  }
-  return hits;
-}
-
-/** Searches the mirror, the outbox and opened transcripts, and merges in the server's page of hits, if there is one. */
+/** Searches the mirror and the outbox. Hits in passages come from the server's page, or without one from the opened transcripts. */
 export async function search(scope, query, { limit = PAGE_SIZE, fromServer = null } = {}) {
   const { tx, course } = scope;
   const terms = searchTerms(trimQuery(query));
   if (!terms.length) return { hits: [], hasMore: false, everywhere: true };
 
-  const passagesOf = new Map();
-  for (const { id, passages } of await searchFullTexts(tx, course.ref, terms)) passagesOf.set(id, passageHits(passages, terms));
-  for (const { item, passages } of fromServer?.hits ?? []) passagesOf.set(item.id, passages);
+  const passagesOf = fromServer
+    ? new Map(fromServer.hits.map(({ item, passages }) => [item.id, passages]))
+    : await searchPassages(tx, course.ref, terms);
 
   // The stored search text knows nothing of unsent words, so queued items are all looked at, and every candidate is checked as shown.
   const queued = (await entriesOfCourse(tx, course.ref)).map((entry) => entry.itemId);
