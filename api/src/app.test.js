@@ -24,3 +24,21 @@ test("an unknown route is refused as JSON, and its URL stays out of the log", as
   expect(api.logged.join()).toContain("GET - 404");
   expect(api.logged.join()).not.toContain("private");
 });
+
+test("a body that is broken or too large is refused with the cause", async () => {
+  const { accessToken } = await api.createUser({ role: "teacher" });
+  const send = async (text) => (await api.http.post("/courses").auth(accessToken, { type: "bearer" }).type("json").send(text)).body;
+  expect(await send('{"title": private')).toEqual({ ok: false, code: "invalid_request", error: "The request's body is not valid JSON." });
+  expect(await send(JSON.stringify({ title: "x".repeat(70_000) }))).toMatchObject({ code: "too_large" });
+  expect((await api.http.get("/courses/%zz").auth(accessToken, { type: "bearer" })).status).toBe(400);
+});
+
+test("an unexpected failure is logged without the text that caused it, and the caller learns nothing of it", async () => {
+  const teacher = await api.createUser({ role: "teacher" });
+  await api.db.$executeRaw`ALTER TABLE "Course" ADD CONSTRAINT "broken" CHECK ("title"::int > 0) NOT VALID`;
+  const { status, body } = await api.call(teacher, "createCourse", { body: { title: "private title" } });
+  expect([status, body.code]).toEqual([500, "server_error"]);
+  expect(api.failures[0].message).toContain("private title");
+  expect(api.logged.join()).toMatch(/POST \/courses failed: \w+.* 22P02\n {4}at /);
+  expect(JSON.stringify([api.logged, body])).not.toContain("private");
+});
