@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { DEMO_STUDY_CODE } from "@els/core/sync/studyCode";
 import { program } from "commander";
 import { originsOf, readConfig, requireKnownProxy } from "./config.js";
 import { startServer } from "./index.js";
@@ -33,6 +34,7 @@ The demo is running. Open ${first}
 
 To sign in, go to Feedback, choose Sign in and tap Demo Teacher or a Demo Student. There are no passwords.
 For a second person side by side, open ${second}
+To try sync, enter the study code ${DEMO_STUDY_CODE} under Settings, Study and sync.
 
 Its data is in ${config.dataDir}. Stop it with Ctrl+C.`);
 }

@@ -3,6 +3,7 @@ import { routes } from "@els/core/api/routes";
 import { afterAll, beforeAll, expect, test } from "@jest/globals";
 import { startTestApi } from "../test/testApi.js";
 import { createTestCourse } from "../test/testCourse.js";
+import { createTestStudy, sampleBatch, samplesOf } from "../test/testStudy.js";
 
 const ROLES = ["signedOut", "outsider", "otherTeacher", "removed", "classmate", "author", "teacher"];
 const OK = "ok";
@@ -13,6 +14,7 @@ const EVERY_MEMBER = members(OK, OK, OK);
 const TEACHER = members("teachers_only", "teachers_only", OK);
 const AUTHOR_AND_TEACHER = members("item_not_found", OK, OK);
 const AUTHOR = members("item_not_found", OK, "not_author");
+const onlyParticipant = (refusal) => ({ ...anyAccount(refusal), author: OK });
 
 const toggleOn = (item) => ({ item, body: { on: true } });
 const newItem = (kind, fields) => ({ body: { id: randomUUID(), kind, title: "New", body: "New", lectureDate: "2026-10-19", ...fields } });
@@ -63,6 +65,15 @@ const ROWS = [
   ["setAnswered", TEACHER, ({ nameless }) => toggleOn(nameless)],
   ["setExtension", TEACHER, ({ assignment }) => ({ item: assignment, body: { dueAt: "2027-02-01T00:00:00Z" } })],
   ["getRoster", TEACHER, ({ assignment }) => ({ item: assignment })],
+
+  ["getParticipation", anyAccount(OK)],
+  ["joinStudy", anyAccount(OK), ({ study }) => ({ body: { code: study.code } })],
+  ["uploadSessions", onlyParticipant("not_participating"), ({ participant }) => ({ body: participant.batchOf([participant.newSession()]) })],
+  ["uploadMoodEntries", onlyParticipant("not_participating"), ({ participant }) => ({ body: participant.batchOf([participant.newMood()]) })],
+  ["uploadSamples", onlyParticipant("session_unknown"), ({ session }) => ({ body: sampleBatch(session, samplesOf(session, 10)) })],
+  ["countMyData", anyAccount(OK)],
+  ["deleteStudyData", anyAccount(OK)],
+  ["deleteAllData", anyAccount(OK)],
 ];
 
 let api;
@@ -86,8 +97,11 @@ async function createWorld() {
   const hidden = await course.comment(author, null, "Secret rudeness");
   const belowHidden = await course.comment(teacher, hidden, "Secret rebuke");
   await course.set(teacher, "setHidden", hidden);
+  const study = await createTestStudy(api);
+  const participant = await study.enrol(author);
 
   return {
+    ...{ study, participant, session: await participant.addSession() },
     course,
     otherCourse,
     users: { signedOut: null, outsider: otherCourse.students[0], otherTeacher: otherCourse.teacher, removed, classmate, author, teacher },

@@ -13,6 +13,7 @@ model User {
   signInCodes  SignInCode[]
   resetLink    ResetLink?
   memberships  Membership[]
+  participant  Participant?
 }
 
 /// One device's sign-in. Deleting it revokes all of its tokens.

@@ -26,6 +26,10 @@ export const ERROR_STATUS = {
   wrong_kind: 422,
   extension_too_early: 422,
   data_deleted: 410,
+
+  study_code_unknown: 404,
+  not_participating: 409,
+  session_unknown: 409,
 };
 
 /** A refusal, as the server throws it and as the app's client rebuilds it. */

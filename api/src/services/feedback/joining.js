@@ -3,7 +3,8 @@ import { ApiError } from "@els/core/api/errors";
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, normaliseJoinCode } from "@els/core/feedback/joinCode";
 import { membershipKey } from "./access.js";
 
-export const newJoinCode = () => Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join("");
+export const randomCode = (length) => Array.from({ length }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join("");
+export const newJoinCode = () => randomCode(JOIN_CODE_LENGTH);
 
 /** The open course with this code, however it was typed, or null. The caller slows down guessing. */
 export async function findCourseByJoinCode(db, typedCode) {
