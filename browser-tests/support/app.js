@@ -9,7 +9,7 @@ export const WEB_BUILD = fileURLToPath(new URL("../../build/web", import.meta.ur
 /** One person's browser, with shorthands that find controls by the key of their text. */
 export function driverFor(page, language) {
   const { t } = wordingFor(language);
-  const visible = (locator) => locator.filter({ visible: true });
+  const visible = (locator) => locator.filter({ visible: true }).and(page.locator(":not([inert] *)"));
   const control = (role) => (key, values) => page.getByRole(role, { name: t(key, values), exact: true });
 
   return {

@@ -47,8 +47,10 @@ async function accessibilityFaults(page) {
  * Checks the screen in front, wide and light and then narrow and dark: axe-core, target sizes, overflow and missing texts.
  * With SCREENSHOTS set to a folder it also saves pictures there.
  */
-export async function inspect({ page }, name) {
+export async function inspect({ page, t, text }, name) {
   const folder = process.env.SCREENSHOTS;
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+  await expect(text("common.loadFailed")).toHaveCount(0);
   const original = page.viewportSize();
   const language = await page.evaluate(() => document.documentElement.lang);
 

@@ -13,7 +13,7 @@ export function TabBar({ state, descriptors, navigation }) {
 
   return (
     <View role="navigation" style={[styles.anchor, { bottom }]}>
-      <View role="tablist" style={[COLUMN, styles.slab, { backgroundColor: colors.band }]}>
+      <View role="tablist" style={[COLUMN, styles.slab, { backgroundColor: colors.band, borderColor: colors.activeTab }]}>
         {state.routes.map((route, index) => (
           <Touchable
             key={route.key}
@@ -35,6 +35,6 @@ export function TabBar({ state, descriptors, navigation }) {
 
 const styles = StyleSheet.create({
   anchor: { position: "absolute", left: TAB_BAR.inset, right: TAB_BAR.inset, pointerEvents: "box-none" },
-  slab: { height: TAB_BAR.height, flexDirection: "row", padding: 6, borderRadius: RADIUS.card },
+  slab: { height: TAB_BAR.height, flexDirection: "row", padding: 5, borderWidth: 1, borderRadius: RADIUS.card },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.group },
 });

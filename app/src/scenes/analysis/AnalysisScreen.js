@@ -1,9 +1,9 @@
-import dayjs from "dayjs";
 import { useCallback, useState } from "react";
 import { IconButton } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
+import { addDays, dateOf } from "@/entities/calendar";
 import { useTicking } from "@/hooks/useTicking";
 import { DayView } from "./DayView";
 import { ExampleWeekOffer } from "./ExampleWeekOffer";
@@ -14,7 +14,7 @@ export function AnalysisScreen({ navigation }) {
   const { t } = useWording();
   const colors = useColors();
   const { clock, exampleWeek } = useServices();
-  const readToday = useCallback(() => dayjs(clock.now()).format("YYYY-MM-DD"), [clock]);
+  const readToday = useCallback(() => dateOf(clock.now()), [clock]);
   const today = useTicking(readToday, 60_000);
   const [period, setPeriod] = useState("day");
   // null stands for today, so that an app left open overnight moves on.
@@ -33,7 +33,7 @@ export function AnalysisScreen({ navigation }) {
 
   return (
     <Screen title={t("common.tabs.Analysis")} floating={addMood}>
-      {exampleWeek && <ExampleWeekOffer onLoaded={() => setChosenDate(dayjs(today).subtract(1, "day").format("YYYY-MM-DD"))} />}
+      {exampleWeek && <ExampleWeekOffer onLoaded={() => setChosenDate(addDays(today, -1))} />}
       <PeriodPicker period={period} date={date} today={today} onPeriod={setPeriod} onDate={(next) => setChosenDate(next === today ? null : next)} />
       {period === "day" ? <DayView date={date} /> : <WeekView date={date} />}
     </Screen>

@@ -4,14 +4,12 @@ import { DateTimeInput } from "@/components/DateTimeInput";
 import { Segmented } from "@/components/Segmented";
 import { Fill, Row, Stack } from "@/components/Stack";
 import { useWording } from "@/context/AppearanceContext";
-
-const dateOf = (when) => dayjs(when).format("YYYY-MM-DD");
-const mondayOf = (date) => dateOf(dayjs(date).subtract((dayjs(date).day() + 6) % 7, "day"));
+import { dateOf, daysOfWeek } from "@/entities/calendar";
 
 /** Chooses a `period` (day or week) and a local `date` in it, never after `today`. */
 export function PeriodPicker({ period, date, today, onPeriod, onDate }) {
   const { t } = useWording();
-  const isLatest = period === "day" ? date >= today : mondayOf(date) >= mondayOf(today);
+  const isLatest = period === "day" ? date >= today : daysOfWeek(date).at(-1).date >= today;
   const choose = (when) => onDate(dateOf(when) > today ? today : dateOf(when));
   const periods = ["day", "week"].map((value) => ({ value, label: t(`analysis.${value}.name`) }));
 

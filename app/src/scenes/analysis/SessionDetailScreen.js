@@ -19,8 +19,8 @@ import { sessionSpan, SessionTags } from "./SessionTags";
 
 function SessionCharts({ session }) {
   const { t } = useWording();
-  const { startedAt, endedAt, edaCurve, stressCurve, peaks, moods } = session;
-  const span = { from: startedAt, to: Math.max(endedAt ?? edaCurve.at(-1)?.at(-1).ts ?? startedAt, ...moods.map((mood) => mood.ts)) };
+  const { from, to, edaCurve, stressCurve, peaks, moods } = session;
+  const span = { from, to: Math.max(to, ...moods.map((mood) => mood.ts)) };
   return (
     <>
       <CurveChart title={t("charts.stress.legend")} measure="stress" curve={stressCurve} events={{ peaks, moods }} {...span} />

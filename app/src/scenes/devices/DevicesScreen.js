@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
@@ -21,15 +22,20 @@ export function DevicesScreen({ navigation }) {
   const { radio, scanning, scanned, found, device, link, connectingId, error } = useStore(ring);
   const others = found.filter(({ id }) => id !== device?.id);
 
-  const [scan] = useAction(ring.startScan);
+  const [looksForAnother, setLooksForAnother] = useState(false);
+  const [scan] = useAction(() => {
+    setLooksForAnother(device !== null);
+    return ring.startScan();
+  });
   const [connect] = useAction(async (id) => {
     // A connected ring measures and saves to its own memory, so consent comes before it.
     if (!hasConsent(settings.get())) return navigation.navigate("Consent");
+    setLooksForAnother(false);
     const switching = { title: t("devices.switchTitle"), body: t("devices.endsRecording"), confirmLabel: t("devices.connect") };
     if (id === device?.id || !recorder.get().session || (await confirm(switching))) await ring.connect(id);
   });
 
-  const nothingFound = others.length === 0 && (!device || (scanned && !scanning));
+  const nothingFound = others.length === 0 && (!device || looksForAnother);
   return (
     <Screen title={t("common.tabs.Devices")} actions={<SimulatorAction />}>
       <RadioNotice radio={radio} />

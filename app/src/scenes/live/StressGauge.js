@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
+import { PEAK_LEVEL } from "@/entities/scorer";
 import { MOOD_COLORS, MOOD_INK } from "@/theme/colors";
 
 const BARS = Array.from({ length: 20 }, (_, index) => ({ from: index * 5, height: 14 + index * 2, color: MOOD_COLORS[4 - Math.floor(index / 4)] }));
@@ -11,7 +12,7 @@ export function StressGauge({ level, edaMicroS }) {
   const { t, format } = useWording();
   const colors = useColors();
   const known = level !== null;
-  const word = known ? t(`live.levels.${level >= 75 ? "high" : level >= 35 ? "medium" : "low"}`) : t("live.noValue");
+  const word = known ? t(`live.levels.${level >= PEAK_LEVEL ? "high" : level >= 35 ? "medium" : "low"}`) : t("live.noValue");
   const name = known ? t("live.gauge", { level, word, eda: format.number(edaMicroS, 2) }) : `${t("live.stress")}: ${word}`;
 
   return (
