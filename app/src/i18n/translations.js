@@ -1,4 +1,7 @@
 import common from "./texts/common";
+import account from "./texts/account";
+import courses from "./texts/courses";
+import errors from "./texts/errors";
 import analysis from "./texts/analysis";
 import charts from "./texts/charts";
 import demo from "./texts/demo";
@@ -13,6 +16,9 @@ import settings from "./texts/settings";
 // Each area's file holds both languages, so that a text and its translation change together.
 const AREAS = {
   common,
+  account,
+  courses,
+  errors,
   analysis,
   charts,
   demo,

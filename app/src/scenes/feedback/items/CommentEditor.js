@@ -1,0 +1,47 @@
+import { MAX_BODY_CHARS } from "@els/core/feedback/limits";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { useWording } from "@/context/AppearanceContext";
+import { useServices } from "@/context/ServicesContext";
+import { useAction } from "@/hooks/useAction";
+import { useDraft } from "@/hooks/useDraft";
+import { onSendKeys } from "./sendKeys";
+
+/** Closing it keeps the changed text as a draft, and only "Discard" drops that. */
+export function CommentEditor({ item, onClose }) {
+  const { t } = useWording();
+  const { feedback } = useServices();
+  const { courseId, id } = item;
+  const key = `edit-comment:${id}`;
+  const draft = useDraft(courseId, key);
+  const body = draft.value?.body ?? item.body;
+  const valid = body.trim() !== "" && body.length <= MAX_BODY_CHARS;
+
+  const change = (text) => draft.save(text === item.body ? null : { body: text, route: ["Item", { courseId, itemId: id }] });
+  const [save, saving] = useAction(async () => {
+    if (!valid) return;
+    if (draft.value || item.failure) await feedback.edit(courseId, id, { body: body.trim() }, { draftKeys: [key] });
+    onClose();
+  }, "errors");
+  const discard = () => draft.save(null).then(onClose);
+
+  if (draft.value === undefined) return null;
+  return (
+    <Sheet title={t("feedback.composer.edit")} onClose={onClose}>
+      <TextField
+        autoFocus
+        hideLabel
+        multiline
+        label={t("feedback.composer.edit")}
+        limit={MAX_BODY_CHARS}
+        value={body}
+        onChangeText={change}
+        onKeyPress={onSendKeys(save)}
+        style={{ height: 160 }}
+      />
+      <Button kind="outlined" label={t(draft.value ? "common.discard.confirm" : "common.cancel")} onPress={discard} />
+      <Button label={t("common.save")} disabled={!valid} busy={saving} onPress={save} />
+    </Sheet>
+  );
+}

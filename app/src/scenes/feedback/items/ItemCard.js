@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useColors, useWording } from "@/context/AppearanceContext";
+import { TARGET } from "@/theme/sizes";
+import { Byline } from "./Byline";
+import { CommentEditor } from "./CommentEditor";
+import { Refusal } from "./Delivery";
+import { Highlighted } from "./Highlighted";
+import { ItemMenu } from "./ItemMenu";
+import { ItemTags } from "./ItemTags";
+import { headlineOf } from "./itemWords";
+import { Quote } from "./Quote";
+import { Reactions } from "./Reactions";
+import { useCourseRole } from "./useCourseRole";
+
+const PREVIEW_LINES = { comment: 6, assignment: 3, transcript: 3, submission: 2 };
+
+function Content({ item, preview, showParent, terms }) {
+  const { t } = useWording();
+  if (item.deleted) return <Text color="onSurfaceVariant">{headlineOf(item, t)}</Text>;
+  const text = item.body || item.preview;
+  // Text that may never be delivered can always be read whole, and copied.
+  const whole = !preview || item.delivery === "failed";
+
+  return (
+    <>
+      <Byline item={item} style={{ paddingRight: TARGET - 12 }} />
+      {showParent && item.parentId ? (
+        <Row gap={4}>
+          <Icon name="arrow-right-bottom" size={16} color="onSurfaceVariant" />
+          <Text variant="secondary" numberOfLines={1}>
+            {t("feedback.item.on", { parent: item.parent ? headlineOf(item.parent, t) : t("feedback.item.unavailable") })}
+          </Text>
+        </Row>
+      ) : null}
+      {item.title ? <Highlighted variant="cardTitle" selectable={whole} text={item.title} terms={terms} /> : null}
+      {text ? <Highlighted selectable={whole} numberOfLines={whole ? undefined : PREVIEW_LINES[item.kind]} text={text} terms={terms} /> : null}
+      <ItemTags item={item} />
+    </>
+  );
+}
+
+/**
+ * Any ITEM, with its menu, "me too" and delivery. A `preview` is cut to a few lines, and opens the item when tapped.
+ * `showParent` and `showQuote` say what it refers to, `terms` are marked, `onReply(item)` adds a button, and `children` go below the text.
+ */
+export const ItemCard = memo(function ItemCard({ item, preview, showParent = preview, showQuote = true, terms, onReply, children }) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const role = useCourseRole(item.courseId);
+  const [editing, setEditing] = useState(false);
+  const { courseId, id: itemId, kind, parentId } = item;
+
+  const open = () => navigation.push("Item", { courseId, itemId });
+  const edit = () => (kind === "comment" ? setEditing(true) : navigation.push("Compose", { courseId, kind, itemId, ...(parentId && { parentId }) }));
+  const reply = role && (onReply ? () => onReply(item) : preview && open);
+  const Body = preview ? Touchable : View;
+  const quoted = showQuote && item.passage;
+  const failed = item.delivery === "failed";
+
+  return (
+    <Card testID="item" gap={0} style={[styles.card, item.deleted && { borderStyle: "dashed" }, item.title && { borderColor: colors.primary }]}>
+      <Body {...(preview && { onPress: open })} style={[styles.body, item.deleted && { paddingBottom: 12 }]}>
+        <Content item={item} preview={preview} showParent={showParent} terms={terms} />
+      </Body>
+      <ItemMenu item={item} role={role} onEdit={edit} style={styles.menu} />
+      {quoted || failed || children ? (
+        <Stack gap={8} style={styles.more}>
+          {quoted ? <Quote courseId={courseId} itemId={parentId} passage={item.passage} /> : null}
+          {children}
+          {failed ? <Refusal item={item} onEdit={edit} /> : null}
+        </Stack>
+      ) : null}
+      {item.deleted ? null : <Reactions item={item} role={role} onReply={!failed && reply} counted={!onReply} />}
+      {editing && <CommentEditor item={item} onClose={() => setEditing(false)} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  body: { gap: 6, padding: 12, paddingBottom: 2 },
+  more: { paddingHorizontal: 12, paddingVertical: 6 },
+  menu: { position: "absolute", top: 6, right: 2 },
+});

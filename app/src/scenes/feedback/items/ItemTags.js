@@ -1,0 +1,35 @@
+import { Row } from "@/components/Stack";
+import { Tag } from "@/components/Tag";
+import { useWording } from "@/context/AppearanceContext";
+import { useServices } from "@/context/ServicesContext";
+import { AUDIENCE_ICONS, momentOf } from "./itemWords";
+
+function tagsOf(item, { t, format }, now) {
+  const tag = (key, icon, tone, values) => ({ label: t(`feedback.tags.${key}`, values), icon, tone });
+  const dueAt = item.kind === "assignment" && (item.effectiveDueAt ?? item.dueAt);
+  const extended = dueAt && Date.parse(dueAt) > Date.parse(item.dueAt);
+  return [
+    item.pinned && tag("pinned", "pin-outline", "accent"),
+    dueAt &&
+      tag(extended ? "extended" : "due", "calendar-clock", Date.parse(dueAt) < now ? "neutral" : "info", { when: momentOf(dueAt, format, now) }),
+    item.lectureDate && tag("lecture", "calendar-outline", "neutral", { date: format.date(item.lectureDate) }),
+    item.durationMs && { label: format.duration(item.durationMs / 60_000), icon: "timer-outline" },
+    item.version > 1 && tag("version", "history", "neutral", { version: item.version }),
+    item.late && tag("late", "clock-alert-outline", "warning"),
+    item.visibility !== "course" && tag(item.visibility, AUDIENCE_ICONS[item.visibility]),
+    item.hidden && tag("hidden", "eye-off-outline", "warning"),
+    item.answered && tag("answered", "check-circle-outline", "success"),
+  ].filter(Boolean);
+}
+
+export function ItemTags({ item }) {
+  const tags = tagsOf(item, useWording(), useServices().clock.now());
+  if (!tags.length) return null;
+  return (
+    <Row wrap gap={6}>
+      {tags.map((tag) => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import { refusalToToggle } from "@els/core/feedback/permissions";
+import { Button } from "@/components/Button";
+import { Fill, Row } from "@/components/Stack";
+import { Tag } from "@/components/Tag";
+import { useWording } from "@/context/AppearanceContext";
+import { useServices } from "@/context/ServicesContext";
+import { useAction } from "@/hooks/useAction";
+import { DeliveryMark } from "./Delivery";
+
+const TIGHT = { paddingHorizontal: 8 };
+
+function MeToo({ item, role }) {
+  const { t } = useWording();
+  const { feedback } = useServices();
+  const [toggle] = useAction(() => feedback.setMeToo(item.courseId, item.id, !item.meToo), "errors");
+  const label = t(item.meTooCount ? "feedback.item.meTooCount" : "feedback.item.meToo", { total: item.meTooCount });
+
+  const offered = !refusalToToggle(role, "meToo", item) && (item.authorRole === "student" || item.meToo);
+  if (!offered) return item.meTooCount ? <Tag icon="hand-back-right-outline" label={label} /> : null;
+  const icon = item.meToo ? "hand-back-right" : "hand-back-right-outline";
+  return <Button compact kind="text" role="switch" aria-checked={item.meToo} icon={icon} label={label} onPress={toggle} style={TIGHT} />;
+}
+
+/** The foot of a card: its replies, "me too" and the delivery. `counted` puts the number of replies on the button. */
+export function Reactions({ item, role, onReply, counted }) {
+  const { t } = useWording();
+  const label = counted && item.replyCount ? t("feedback.item.replies", { count: item.replyCount }) : t("feedback.item.reply");
+  return (
+    <Row wrap gap={4} style={{ paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>
+      {onReply ? <Button compact kind="text" icon="comment-outline" label={label} onPress={onReply} style={TIGHT} /> : null}
+      <MeToo item={item} role={role} />
+      <Fill />
+      <DeliveryMark item={item} />
+    </Row>
+  );
+}

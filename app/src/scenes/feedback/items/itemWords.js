@@ -1,0 +1,24 @@
+export const KIND_ICONS = {
+  assignment: "clipboard-text-outline",
+  transcript: "text-box-outline",
+  comment: "comment-outline",
+  submission: "tray-arrow-up",
+};
+
+export const AUDIENCE_ICONS = { course: "account-group-outline", anonymous: "incognito", teachers: "lock-outline" };
+
+export const authorOf = (item, t) => item.authorName ?? t("feedback.item.nameless");
+
+/** One line that names an item, or the brief of a parent. */
+export function headlineOf(item, t) {
+  if (item.deleted) return t(`feedback.item.deleted.${item.kind}`);
+  if (item.title) return item.title;
+  if (item.kind === "submission") return t("feedback.item.submissionBy", { name: authorOf(item, t) });
+  return `${authorOf(item, t)}: ${item.excerpt ?? item.body}`;
+}
+
+/** Names the year only when it is not this one. */
+export function momentOf(when, format, now) {
+  const thisYear = new Date(when).getFullYear() === new Date(now).getFullYear();
+  return thisYear ? format.dateTime(when) : `${format.date(when)}, ${format.time(when)}`;
+}
