@@ -22,13 +22,18 @@ export function nextEntry(entries, stuck = new Set()) {
   return null;
 }
 
+const isDeletion = (entry) => entry.action === "delete";
+
+/** Those of an item's entries that a deletion among them makes pointless. */
+export const overtakenByDeletion = (entries) => (entries.some(isDeletion) ? entries.filter((entry) => !isDeletion(entry)) : []);
+
 const ALREADY_GONE = ["item_not_found", "item_deleted"];
 
 /** Which of an item's `entries` a refusal of the first makes pointless. If none, that entry has failed and waits for the user. */
-export function settledByRefusal([refused, ...later], code) {
+export function settledByRefusal(entries, code) {
+  const [refused] = entries;
   if (code === "data_deleted" || refused.action === "meToo") return [refused];
-  if (refused.action === "delete") return ALREADY_GONE.includes(code) ? [refused] : [];
-  if (!later.some((entry) => entry.action === "delete")) return [];
+  if (isDeletion(refused)) return ALREADY_GONE.includes(code) ? [refused] : [];
   const neverCreated = refused.action === "create" && !refused.maybeArrived;
-  return [refused, ...later.filter((entry) => neverCreated || entry.action !== "delete")];
+  return neverCreated && entries.some(isDeletion) ? entries : overtakenByDeletion(entries);
 }

@@ -110,13 +110,30 @@ describe("the outbox", () => {
     expect(await course.onServer()).toMatchObject([{ body: "One" }, { body: "Two" }]);
   });
 
-  test("steps over an item that crashes the server every time", async () => {
-    phone.line.disturb(CREATE, (forward, { body }) => (body.includes("Poison") ? refusing(500, "server_error")() : forward()));
-    await Promise.all([post("Poison"), post("Harmless")]);
+  test("keeps its order through a long outage", async () => {
+    const end = phone.line.disturb(/./, refusing(500, "server_error"));
+    await Promise.all([post("One"), post("Two")]);
+    await clock.advance(120_000);
+    expect(phone.line.sent(CREATE).filter(({ body }) => body.includes("Two"))).toEqual([]);
+    end();
+    await clock.advance(15_000);
+    expect(await course.onServer()).toMatchObject([{ body: "One" }, { body: "Two" }]);
+  });
+
+  test.each([
+    ["crashes the server", refusing(500, "server_error")],
+    ["a proxy cuts off", dropRequest],
+  ])("steps over a transcript that %s every time, and lets the user delete it", async (_, fault) => {
+    phone.line.disturb(CREATE, (forward, { body }) => (body.includes("passages") ? fault() : forward()));
+    const id = await phone.feedback.post(courseId, { kind: "transcript", title: "Long", lectureDate: "2027-01-12", passages: [{ text: "Words" }] });
+    await post("Harmless");
     await clock.advance(10_000);
     expect(await course.shownOn(phone)).toMatchObject([
       { body: "Harmless", delivery: "sent" },
-      { body: "Poison", delivery: "pending" },
+      { title: "Long", delivery: "pending" },
     ]);
+    await phone.feedback.remove(courseId, id);
+    await clock.advance(1);
+    expect(await deliveries()).toEqual(["sent"]);
   });
 });

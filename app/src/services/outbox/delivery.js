@@ -3,7 +3,7 @@ import { releaseHeldItems } from "@/database/courseItems";
 import { findCourse } from "@/database/courses";
 import { dropEntries, entriesOfAccount, entriesOfItem, markEntry, passagesOfEntry } from "@/database/outbox";
 import { ITEMS } from "@/entities/feedbackTopics";
-import { nextEntry, settledByRefusal } from "@/entities/outbox";
+import { nextEntry, overtakenByDeletion, settledByRefusal } from "@/entities/outbox";
 import { BackendError } from "@/services/backend/errors";
 import { saveReceipt } from "@/services/feedback/receipts";
 
@@ -42,6 +42,10 @@ async function recordRefusal(tx, claimed, code) {
   await markEntry(tx, entry.seq, { maybeArrived: entry.maybeArrived, failure: code });
   await dropEntries(tx, settledByRefusal([entry, ...later], code));
 }
+
+/** Stops trying a text that never gets through, once the user has deleted its item. The deletion still goes out. */
+export const dropIfMoot = ({ db }, { course, itemId }) =>
+  db.write([], async (tx) => dropEntries(tx, overtakenByDeletion(await entriesOfItem(tx, course, itemId))));
 
 /** Sends a claimed entry and records the receipt or refusal. Rejects when the entry is still pending. */
 export async function deliver(session, entry) {

@@ -1,14 +1,21 @@
 import { createRoutine } from "@/services/feedback/routine";
-import { claimNext, deliver } from "./delivery";
+import { claimNext, deliver, dropIfMoot } from "./delivery";
 
 const STRIKES = 3;
 
 /** Empties one account's outbox, one entry at a time. `onAnswered(entries)` follows each run that got a receipt or a refusal. */
 export function createSender(session, onAnswered) {
-  const serverErrors = new Map();
+  const strikes = new Map();
+
+  // An entry that crashes the server, or is too long for the line, stays pending. But it must not hold up a submission behind it.
+  async function isStuck(entry, { code }) {
+    if (code !== "server_error" && !(code === "unreachable" && entry.passages)) return false;
+    const othersGetThrough = await session.call("getMe").then(Boolean, () => false);
+    if (othersGetThrough) strikes.set(entry.seq, (strikes.get(entry.seq) ?? 0) + 1);
+    return othersGetThrough && strikes.get(entry.seq) >= STRIKES;
+  }
 
   async function drain(answered) {
-    // An entry that crashes the server again and again stays pending, but must not hold up a submission behind it.
     const stuck = new Set();
     let setback = null;
     for (let entry; session.isOnline() && (entry = await claimNext(session, stuck));) {
@@ -16,9 +23,8 @@ export function createSender(session, onAnswered) {
         await deliver(session, entry);
         answered.push(entry);
       } catch (error) {
-        if (error.code !== "server_error") throw error;
-        serverErrors.set(entry.seq, (serverErrors.get(entry.seq) ?? 0) + 1);
-        if (serverErrors.get(entry.seq) < STRIKES) throw error;
+        if (!(await isStuck(entry, error))) throw error;
+        await dropIfMoot(session, entry);
         stuck.add(entry.seq);
         setback = error;
       }
