@@ -1,12 +1,12 @@
 import { useCallback, useState } from "react";
 import { IconButton } from "@/components/Button";
+import { ExampleWeekOffer } from "@/components/ExampleWeekOffer";
 import { Screen } from "@/components/Screen";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { addDays, dateOf } from "@/entities/calendar";
 import { useTicking } from "@/hooks/useTicking";
 import { DayView } from "./DayView";
-import { ExampleWeekOffer } from "./ExampleWeekOffer";
 import { PeriodPicker } from "./PeriodPicker";
 import { WeekView } from "./WeekView";
 

@@ -1,5 +1,5 @@
 import { EXAMPLE_LECTURE, exampleLectureStart } from "@els/core/demo/exampleLecture";
-import { DAY_MS } from "@els/core/samples/limits";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@els/core/samples/limits";
 import { addDays } from "@/entities/calendar";
 import { createRig } from "@test/recordingRig";
 import { hasExampleWeek, loadExampleWeek } from "./exampleWeek";
@@ -45,9 +45,19 @@ test("on a later day the week moves along instead of doubling", async () => {
   const rig = await createRig();
   await loadExampleWeek(rig);
   await rig.clock.advance(2 * DAY_MS);
-  expect(await hasExampleWeek(rig.db, rig.clock.now())).toBe(false);
+  expect(await hasExampleWeek(rig.db, exampleLectureStart(rig.clock.now()))).toBe(false);
   await loadExampleWeek(rig);
 
   expect((await weekBefore(rig, addDays(TODAY, 2))).map((day) => day.sessions.length)).toEqual([2, 2, 2, 1, 2, 2, 2]);
   expect(await rig.journal.day(addDays(TODAY, -7))).toMatchObject({ sessions: [], moods: [] });
+});
+
+test("the lecture can be put where a server in another zone has its transcript, in place of the example at that time", async () => {
+  const rig = await createRig();
+  const start = exampleLectureStart(rig.clock.now()) + 4 * HOUR_MS;
+  await loadExampleWeek(rig, start);
+
+  const { sessions, peaks } = await rig.journal.day(addDays(TODAY, -1));
+  expect(sessions.map(({ startedAt }) => startedAt)).toEqual([start]);
+  expect(peaks.map((ts) => Math.floor((ts - start) / MINUTE_MS))).toEqual(EXAMPLE_LECTURE.peakMinutes);
 });
