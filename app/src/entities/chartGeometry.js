@@ -34,6 +34,14 @@ export function timeTicks(from, to, most) {
   return ticks.length > most ? ticks.filter((_, index) => index % Math.ceil(ticks.length / most) === 0) : ticks;
 }
 
+/** At most `most` round numbers of minutes, in ms, within the elapsed times `from`…`to`. */
+export function elapsedTicks(from, to, most) {
+  const minutes = (to - from) / MINUTE_MS / most;
+  const stepMs = (TIME_STEPS_IN_MINUTES.find((step) => minutes < step) ?? Math.floor(minutes) + 1) * MINUTE_MS;
+  const first = Math.ceil(from / stepMs);
+  return Array.from({ length: Math.floor(to / stepMs) - first + 1 }, (_, index) => (first + index) * stepMs);
+}
+
 /** The lowest and highest value of a curve, or null if it is empty. A curve is a list of segments of `{ ts, value }`. */
 export function curveExtent(curve) {
   let low = Infinity;

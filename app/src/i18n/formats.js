@@ -16,6 +16,7 @@ export function createFormats(language, t) {
   return {
     ...Object.fromEntries(Object.entries(PATTERNS[language]).map(([name, pattern]) => [name, as(pattern)])),
     time: as("HH:mm"),
+    exactTime: as("HH:mm:ss"),
 
     number(value, digits = 0) {
       if (value === null) return "–";

@@ -11,6 +11,7 @@ import mood from "./texts/mood";
 import consent from "./texts/consent";
 import feedback from "./texts/feedback";
 import onboarding from "./texts/onboarding";
+import reader from "./texts/reader";
 import settings from "./texts/settings";
 
 // Each area's file holds both languages, so that a text and its translation change together.
@@ -28,6 +29,7 @@ const AREAS = {
   consent,
   feedback,
   onboarding,
+  reader,
   settings,
 };
 

@@ -2,6 +2,8 @@ import { AnalysisScreen } from "@/scenes/analysis/AnalysisScreen";
 import { SessionDetailScreen } from "@/scenes/analysis/SessionDetailScreen";
 import { DevicesScreen } from "@/scenes/devices/DevicesScreen";
 import { FeedbackScreen } from "@/scenes/feedback/FeedbackScreen";
+import { PassageScreen } from "@/scenes/feedback/reader/PassageScreen";
+import { ReaderScreen } from "@/scenes/feedback/reader/ReaderScreen";
 import { LiveScreen } from "@/scenes/live/LiveScreen";
 import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
@@ -18,5 +20,7 @@ export const TABS = [
 export const STACK_SCREENS = {
   Consent: ConsentScreen,
   MoodEntry: MoodEntryScreen,
+  Passage: PassageScreen,
+  Reader: ReaderScreen,
   SessionDetail: SessionDetailScreen,
 };

@@ -14,6 +14,7 @@ export const TYPE = {
   section: { fontFamily: FONT.semibold, fontSize: 20, lineHeight: 28 },
   cardTitle: { fontFamily: FONT.semibold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 24 },
+  reading: { fontFamily: FONT.regular, fontSize: 17, lineHeight: 27 },
   strong: { fontFamily: FONT.semibold, fontSize: 16, lineHeight: 24 },
   secondary: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: FONT.semibold, fontSize: 14, lineHeight: 20 },

@@ -12,8 +12,8 @@ export const STRESS_AXIS = { ticks: [0, 25, 50, 75, 100], digits: 0 };
 
 export const clockAxis = (from, to, format) => ({ from, to, ticks: timeTicks(from, to, 5).map((value) => ({ value, label: format.time(value) })) });
 
-/** The `measure` "eda" or "stress" over time. `events` is `{ peaks, moods }`. */
-export function CurveChart({ title, measure, curve, from, to, events, height }) {
+/** The `measure` "eda" or "stress" over time. `events` is `{ peaks, moods }`. `x` replaces the clock from `from` to `to`. */
+export function CurveChart({ title, measure, curve, from, to, x, events, height }) {
   const { t, format } = useWording();
   const extent = curveExtent(curve);
   const isEda = measure === "eda";
@@ -27,7 +27,7 @@ export function CurveChart({ title, measure, curve, from, to, events, height }) 
       title={title}
       height={height}
       summary={events ? `${range} ${eventsSummary(t, events)}` : range}
-      x={clockAxis(from, to, format)}
+      x={x ?? clockAxis(from, to, format)}
       y={{ ...axis, unit: t(`charts.${measure}.unit`) }}
       legend={[{ label: t(`charts.${measure}.legend`), mark: <CurveLine color={color} /> }, ...(events ? eventsLegend(t) : [])]}
     >

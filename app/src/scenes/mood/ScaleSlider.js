@@ -1,5 +1,5 @@
 import { Slider } from "@miblanchard/react-native-slider";
-import { View } from "react-native";
+import { Adjustable } from "@/components/Adjustable";
 import { Card } from "@/components/Card";
 import { Fill, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -7,20 +7,12 @@ import { useColors, useWording } from "@/context/AppearanceContext";
 import { TARGET } from "@/theme/sizes";
 
 const [LOWEST, HIGHEST] = [1, 5];
-const STEPS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1, Home: -HIGHEST, End: HIGHEST };
-const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-/** A five-step slider for the `scale` "valence" or "arousal". The library's has no role and no keys, so they are added here. */
+/** A five-step slider for the `scale` "valence" or "arousal". The library's has no role and no keys, which Adjustable adds. */
 export function ScaleSlider({ scale, picture, value, onChange }) {
   const { t } = useWording();
   const colors = useColors();
   const wordFor = (level) => t(`mood.${scale}.levels.${level}`);
-
-  function step(event, name) {
-    if (!STEPS[name]) return;
-    event.preventDefault();
-    onChange(Math.min(HIGHEST, Math.max(LOWEST, value + STEPS[name])));
-  }
 
   return (
     <Card gap={4}>
@@ -31,18 +23,13 @@ export function ScaleSlider({ scale, picture, value, onChange }) {
         </Fill>
         {picture}
       </Row>
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={t(`mood.${scale}.question`)}
-        aria-valuemin={LOWEST}
-        aria-valuemax={HIGHEST}
-        aria-valuenow={value}
-        aria-valuetext={`${value}, ${wordFor(value)}`}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={(event) => step(event, event.nativeEvent.actionName)}
-        onKeyDown={(event) => step(event, event.key)}
+      <Adjustable
+        label={t(`mood.${scale}.question`)}
+        min={LOWEST}
+        max={HIGHEST}
+        value={value}
+        valueText={`${value}, ${wordFor(value)}`}
+        onChange={onChange}
       >
         <Slider
           minimumValue={LOWEST}
@@ -58,7 +45,7 @@ export function ScaleSlider({ scale, picture, value, onChange }) {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.primaryContainer}
         />
-      </View>
+      </Adjustable>
       <Row spread aria-hidden>
         <Text variant="caption">{wordFor(LOWEST)}</Text>
         <Text variant="caption">{wordFor(HIGHEST)}</Text>

@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { Card } from "@/components/Card";
+import { Notice } from "@/components/Notice";
+import { OfflineNotice } from "@/components/OfflineNotice";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useColors, useWording } from "@/context/AppearanceContext";
+import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
+import { Conversation } from "@/scenes/feedback/items/Conversation";
+import { ItemCard } from "@/scenes/feedback/items/ItemCard";
+import { GUTTER } from "@/theme/sizes";
+import { sourceOf } from "./placeName";
+import { isReadable, Unreadable } from "./Unreadable";
+import { useText } from "./useText";
+
+function Discussion({ comment, words, onReply }) {
+  const { courseId, id, passage, replyCount } = comment;
+  return (
+    <Stack gap={8}>
+      <ItemCard item={comment} showQuote={passage.state !== "current" || passage.text !== words} onReply={onReply} />
+      {replyCount > 0 && (
+        <Stack style={{ marginLeft: GUTTER }}>
+          <Conversation courseId={courseId} itemId={id} onReply={onReply} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+function PassageView({ item, text, passageId, comments, canWrite, onReply }) {
+  const wording = useWording();
+  const { t } = wording;
+  const colors = useColors();
+  // Held as it was on opening: an edit that arrives meanwhile must not change the words that a comment is being written on.
+  const [index] = useState(text.passages.findIndex(({ id }) => id === passageId));
+  const [passage] = useState(text.passages[index]);
+  // A draft on a removed passage can still be sent. The server keeps no quote for it.
+  const quoted = passage ?? (text.outdated ? null : { id: passageId, text: "…" });
+  const composer = canWrite && quoted ? <CommentComposer courseId={item.courseId} parent={item} passage={quoted} /> : null;
+
+  return (
+    <Screen title={t("reader.passage.title")} footer={composer}>
+      <OfflineNotice />
+      {passage ? (
+        <Card gap={4} style={{ backgroundColor: colors.elevation.level4 }}>
+          <Text variant="label" color="primary">
+            {sourceOf(wording, passage, index)}
+          </Text>
+          <Text selectable variant="reading">
+            {passage.text}
+          </Text>
+        </Card>
+      ) : (
+        <Notice tone="warning" text={t("reader.passageGone")} />
+      )}
+      {comments.map((comment) => (
+        <Discussion key={comment.id} comment={comment} words={passage?.text} onReply={onReply} />
+      ))}
+      {comments.length === 0 && composer ? (
+        <Text variant="secondary" center>
+          {t("reader.passage.noComments")}
+        </Text>
+      ) : null}
+    </Screen>
+  );
+}
+
+/** One passage with its comments. Params: `{ courseId, itemId, passageId }`. It isn't told how the user came here. */
+export function PassageScreen({ route, navigation }) {
+  const { t } = useWording();
+  const { courseId, itemId, passageId } = route.params;
+  const queries = useText(courseId, itemId);
+  const { course, item, text, comments } = queries;
+
+  if (!isReadable(queries)) return <Unreadable title={t("reader.passage.title")} queries={queries} />;
+  return (
+    <PassageView
+      item={item.data}
+      text={text.data}
+      passageId={passageId}
+      comments={comments.data.filter(({ passage }) => passage.id === passageId)}
+      canWrite={course.data.member}
+      onReply={({ id }) => navigation.push("Item", { courseId, itemId: id })}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useFeedback, useWatching } from "@/hooks/useFeedback";
+
+// A screen behind another stops listening, and must still have its text when it comes back.
+const KEPT = { keepPrevious: true };
+
+/** The queries of a transcript or submission, kept fresh while the screen is in front. */
+export function useText(courseId, itemId) {
+  useWatching(courseId);
+  return {
+    course: useFeedback("course", [courseId], KEPT),
+    item: useFeedback("item", [courseId, itemId], KEPT),
+    text: useFeedback("passages", [courseId, itemId], KEPT),
+    comments: useFeedback("passageComments", [courseId, itemId], KEPT),
+  };
+}
