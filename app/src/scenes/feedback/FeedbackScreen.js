@@ -1,12 +1,11 @@
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
+import { useUser } from "@/hooks/useFeedback";
+import { CourseList } from "./courses/CourseList";
+import { SignInHint } from "./courses/SignInHint";
 
 export function FeedbackScreen() {
   const { t } = useWording();
-  return (
-    <Screen title={t("common.tabs.Feedback")}>
-      <Notice title={t("feedback.signInNeeded")} text={t("feedback.signInWhy")} />
-    </Screen>
-  );
+  const user = useUser();
+  return <Screen title={t("common.tabs.Feedback")}>{user ? <CourseList key={user.id} user={user} /> : <SignInHint />}</Screen>;
 }

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "@/components/Button";
+import { useWording } from "@/context/AppearanceContext";
+import { EarlierTexts } from "./EarlierTexts";
+import { ItemCard } from "./ItemCard";
+import { Receipt } from "./Receipt";
+import { useCourseRole } from "./useCourseRole";
+
+/** An item's card with its whole text and what belongs to its kind: the ways to the reader and the roster, or a receipt. */
+export function FullItem({ item, onReply }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const role = useCourseRole(item.courseId);
+  const goTo = (name) => () => navigation.push(name, { courseId: item.courseId, itemId: item.id });
+  const isSubmission = item.kind === "submission";
+  const hasRoster = item.kind === "assignment" && role === "teacher" && item.unsent !== "create";
+  const hasPassages = item.passageCount > 0;
+
+  return (
+    <ItemCard item={item} onReply={onReply}>
+      {!item.deleted && (isSubmission || hasRoster || hasPassages) && (
+        <>
+          {hasPassages && <Button kind={isSubmission ? "outlined" : "filled"} icon="book-open-outline" label={t("feedback.item.read")} onPress={goTo("Reader")} />}
+          {hasRoster && <Button icon="account-check-outline" label={t("feedback.item.roster")} onPress={goTo("Roster")} />}
+          {isSubmission && <Receipt item={item} />}
+          {isSubmission && <EarlierTexts item={item} />}
+        </>
+      )}
+    </ItemCard>
+  );
+}
