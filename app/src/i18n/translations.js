@@ -8,6 +8,8 @@ import demo from "./texts/demo";
 import devices from "./texts/devices";
 import live from "./texts/live";
 import mood from "./texts/mood";
+import compose from "./texts/compose";
+import teaching from "./texts/teaching";
 import consent from "./texts/consent";
 import feedback from "./texts/feedback";
 import onboarding from "./texts/onboarding";
@@ -26,6 +28,8 @@ const AREAS = {
   devices,
   live,
   mood,
+  compose,
+  teaching,
   consent,
   feedback,
   onboarding,

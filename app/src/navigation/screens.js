@@ -4,6 +4,11 @@ import { DevicesScreen } from "@/scenes/devices/DevicesScreen";
 import { FeedbackScreen } from "@/scenes/feedback/FeedbackScreen";
 import { PassageScreen } from "@/scenes/feedback/reader/PassageScreen";
 import { ReaderScreen } from "@/scenes/feedback/reader/ReaderScreen";
+import { ComposeScreen } from "@/scenes/feedback/compose/ComposeScreen";
+import { ManageCourseScreen } from "@/scenes/feedback/manage/ManageCourseScreen";
+import { OpenQuestionsScreen } from "@/scenes/feedback/manage/OpenQuestionsScreen";
+import { ReviewScreen } from "@/scenes/feedback/roster/ReviewScreen";
+import { RosterScreen } from "@/scenes/feedback/roster/RosterScreen";
 import { LiveScreen } from "@/scenes/live/LiveScreen";
 import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
@@ -18,6 +23,11 @@ export const TABS = [
 ];
 
 export const STACK_SCREENS = {
+  Compose: ComposeScreen,
+  ManageCourse: ManageCourseScreen,
+  OpenQuestions: OpenQuestionsScreen,
+  Review: ReviewScreen,
+  Roster: RosterScreen,
   Consent: ConsentScreen,
   MoodEntry: MoodEntryScreen,
   Passage: PassageScreen,

@@ -68,6 +68,12 @@ export function importTranscriptText(text) {
   return { passages };
 }
 
+/** Whether a text opens like a caption file. It looks at the start alone, so it can run on each keystroke. */
+export function opensWithCaptions(text) {
+  const rows = rowsOf(text.slice(0, 4000));
+  return rows.length > 1 && isCaptionFile(rows);
+}
+
 function decodeUtf8(bytes) {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);

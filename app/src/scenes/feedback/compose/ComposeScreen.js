@@ -1,0 +1,39 @@
+import { EmptyState } from "@/components/EmptyState";
+import { Loaded } from "@/components/Loaded";
+import { Screen } from "@/components/Screen";
+import { useWording } from "@/context/AppearanceContext";
+import { useServices } from "@/context/ServicesContext";
+import { useFeedback, useUser, useWatching } from "@/hooks/useFeedback";
+import { useStored } from "@/hooks/useStored";
+import { ComposeForm } from "./ComposeForm";
+import { draftKeysOf } from "./useComposition";
+
+export function ComposeScreen({ route }) {
+  const { courseId, kind, parentId, itemId } = route.params;
+  const { t } = useWording();
+  const { feedback } = useServices();
+  const keys = draftKeysOf(route.params);
+  const identity = `${useUser()?.id} ${courseId} ${keys.fields}`;
+  useWatching(courseId);
+
+  // Read once: from then on the form holds the newest text.
+  const readStart = async () => ({
+    fields: await feedback.draft(courseId, keys.fields),
+    passages: await feedback.draft(courseId, keys.passages),
+    item: itemId ? await feedback.item(courseId, itemId) : null,
+  });
+  const start = useStored([], ["compose", identity], readStart, { staleTime: Infinity, gcTime: 0, subscribed: true });
+  const current = useFeedback("item", [courseId, itemId], { enabled: Boolean(itemId) }).data;
+
+  const title = t(`compose.${itemId ? "editTitle" : "newTitle"}.${kind}`);
+  if (start.data && (!itemId || start.data.item)) {
+    const item = current ?? start.data.item;
+    const place = { courseId, kind, parentId: item?.parentId ?? parentId };
+    return <ComposeForm key={identity} title={title} place={place} item={item} keys={keys} draft={start.data} />;
+  }
+  return (
+    <Screen title={title}>
+      <Loaded query={start}>{() => <EmptyState icon="file-hidden" title={t("compose.gone")} />}</Loaded>
+    </Screen>
+  );
+}

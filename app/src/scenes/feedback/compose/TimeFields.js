@@ -1,0 +1,45 @@
+import { DateTimeField } from "@/components/DateTimeField";
+import { DateTimeInput } from "@/components/DateTimeInput";
+import { Field } from "@/components/Field";
+import { Notice } from "@/components/Notice";
+import { RowGroup, SwitchRow } from "@/components/Rows";
+import { useWording } from "@/context/AppearanceContext";
+import { daySpan, timeZoneName } from "@/entities/calendar";
+import { movedLecture } from "./formFields";
+
+export function DueFields({ fields: { hasDueAt, dueAt }, change, error, now }) {
+  const { t, format } = useWording();
+  const hint = t("compose.dueHint", { when: format.dateTime(dueAt), zone: timeZoneName() });
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow title={t("compose.giveDue")} value={hasDueAt} onChange={(on) => change({ hasDueAt: on })} />
+      </RowGroup>
+      {hasDueAt && <DateTimeField label={t("compose.due")} hint={hint} error={error} value={dueAt} onChange={(ms) => change({ dueAt: ms })} />}
+      {hasDueAt && dueAt < now && <Notice tone="warning" text={t("compose.duePassed")} />}
+    </>
+  );
+}
+
+export function LectureFields({ fields, change, error }) {
+  const { t } = useWording();
+  const day = daySpan(fields.lectureDate).from;
+  return (
+    <>
+      <DateTimeField dateOnly label={t("compose.lectureDate")} error={error} value={day} onChange={(ms) => change(movedLecture(fields, ms))} />
+      <RowGroup>
+        <SwitchRow
+          title={t("compose.giveStart")}
+          description={t("compose.startHint")}
+          value={fields.hasStart}
+          onChange={(on) => change({ hasStart: on })}
+        />
+      </RowGroup>
+      {fields.hasStart && (
+        <Field label={t("compose.startTime")} hint={t("compose.startTimeHint", { zone: timeZoneName() })}>
+          <DateTimeInput mode="time" label={t("compose.startTime")} value={fields.startsAt} onChange={(startsAt) => change({ startsAt })} />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { useWording } from "@/context/AppearanceContext";
+
+/** Returns a function that words one of formFields' problems, and gives undefined for none. */
+export function useProblemText() {
+  const { t, format } = useWording();
+  return (problem) => problem && t(`compose.problems.${problem.reason}`, { limit: format.number(problem.limit ?? null) });
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { Button } from "@/components/Button";
+import { ColumnList } from "@/components/ColumnList";
+import { Loaded } from "@/components/Loaded";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { useWording } from "@/context/AppearanceContext";
+import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { OfflineNotice } from "@/components/OfflineNotice";
+import { AddTeacherSheet } from "./AddTeacherSheet";
+import { CourseTitle } from "./CourseTitle";
+import { JoinCode } from "./JoinCode";
+import { MemberRow } from "./MemberRow";
+import { PeopleSearch, usePeopleSearch } from "./PeopleSearch";
+import { TeachersOnly } from "./TeachersOnly";
+
+// Joining changes no item, so nothing else would reload the list while a hall types in the code.
+const MEMBERS_EVERY_MS = 10_000;
+const removedLast = ({ members }) => [...members.filter((member) => !member.removed), ...members.filter((member) => member.removed)];
+
+function Management({ course }) {
+  const { t } = useWording();
+  const [adding, setAdding] = useState(false);
+  const members = useFeedback("members", [course.id], { select: removedLast, refetchInterval: MEMBERS_EVERY_MS });
+  const search = usePeopleSearch(members.data);
+  const count = (role) => members.data.filter((member) => member.role === role && !member.removed).length;
+
+  const header = (
+    <>
+      <OfflineNotice text={t("teaching.needsServer")} />
+      <CourseTitle course={course} />
+      <JoinCode course={course} />
+      <Text variant="section">{t("teaching.members.heading")}</Text>
+      {members.data && (
+        <Text>{`${t("teaching.members.students", { count: count("student") })} · ${t("teaching.members.teachers", { count: count("teacher") })}`}</Text>
+      )}
+      <Button kind="outlined" icon="account-plus-outline" label={t("teaching.members.addTeacher")} onPress={() => setAdding(true)} />
+      <PeopleSearch search={search} />
+    </>
+  );
+
+  return (
+    <>
+      <ColumnList
+        header={header}
+        data={search.found}
+        keyExtractor={(member) => member.userId}
+        renderItem={({ item }) => <MemberRow courseId={course.id} member={item} />}
+        empty={<Loaded query={members}>{() => <Text color="onSurfaceVariant">{t("teaching.nobodyFound")}</Text>}</Loaded>}
+      />
+      {adding && <AddTeacherSheet courseId={course.id} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
+
+export function ManageCourseScreen({ route }) {
+  const { courseId } = route.params;
+  const { t } = useWording();
+  useWatching(courseId);
+  return (
+    <Screen title={t("teaching.manage")} scroll={false}>
+      <TeachersOnly courseId={courseId}>{(course) => <Management course={course} />}</TeachersOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useState } from "react";
+import { Platform } from "react-native";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { HeaderAction } from "@/components/Header";
+import { Loaded } from "@/components/Loaded";
+import { Notice } from "@/components/Notice";
+import { OfflineNotice } from "@/components/OfflineNotice";
+import { OptionChips } from "@/components/Options";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useWording } from "@/context/AppearanceContext";
+import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
+import { Replies } from "@/scenes/feedback/items/Conversation";
+import { ItemCard } from "@/scenes/feedback/items/ItemCard";
+import { ExtensionSheet } from "./ExtensionSheet";
+import { StateTags } from "./RosterRow";
+
+function Student({ row, assignment }) {
+  const { t } = useWording();
+  const [extending, setExtending] = useState(false);
+  return (
+    <Stack gap={6}>
+      <Text variant="section">{row.name}</Text>
+      <Text variant="secondary">{[row.username, assignment?.title].filter(Boolean).join(" · ")}</Text>
+      <StateTags row={row} />
+      {assignment?.dueAt && (
+        <Button
+          compact
+          kind="text"
+          icon="clock-plus-outline"
+          label={t("teaching.extension.forOne")}
+          style={{ paddingHorizontal: 0 }}
+          onPress={() => setExtending(true)}
+        />
+      )}
+      {extending && <ExtensionSheet assignment={assignment} student={row} onClose={() => setExtending(false)} />}
+    </Stack>
+  );
+}
+
+function Version({ conversation: { item, versions, replies }, onChoose, onRead }) {
+  const { t } = useWording();
+  const options = versions.map(({ id, version }) => ({ value: id, label: t("feedback.tags.version", { version }) }));
+  return (
+    <>
+      {versions.length > 1 && <OptionChips label={t("teaching.review.versions")} options={options} value={item.id} onChange={onChoose} />}
+      {versions[versions.length - 1]?.position > item.position && <Notice text={t("teaching.review.newer")} />}
+      <ItemCard item={item}>
+        {item.passageCount > 0 && <Button kind="outlined" icon="text-box-outline" label={t("feedback.item.read")} onPress={onRead} />}
+      </ItemCard>
+      <Replies key={item.id} itemId={item.id} replies={replies} />
+    </>
+  );
+}
+
+function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, navigation, onReplied }) {
+  const { t } = useWording();
+  // A version that arrives while the teacher writes must not take the place of the one that they are answering.
+  const [shownId, setShownId] = useState(null);
+  const conversation = useFeedback("conversation", [courseId, shownId], { enabled: Boolean(shownId) });
+  const assignment = useFeedback("item", [courseId, itemId]).data;
+  const submission = conversation.data?.item;
+  const withdrawn = conversation.data === null || submission?.deleted;
+  const newestId = row?.submissionId ?? null;
+  if ((!shownId || withdrawn) && shownId !== newestId) setShownId(newestId);
+
+  const read = () => navigation.push("Reader", { courseId, itemId: shownId });
+  const version = (found) =>
+    found ? <Version conversation={found} onChoose={setShownId} onRead={read} /> : <Notice text={t("teaching.review.notHere")} />;
+  const nothing = () => <EmptyState icon="tray-remove" title={t("teaching.review.nothing")} text={t("teaching.review.nothingText")} />;
+  // With a hardware keyboard the next reply can be typed at once. A phone's would cover the text that is to be read.
+  const autoFocus = Platform.OS === "web" && Boolean(repliedTo);
+  const footer = submission && <CommentComposer courseId={courseId} parent={submission} autoFocus={autoFocus} onSent={onReplied} />;
+  const finished = repliedTo && repliedTo.userId === row?.userId;
+
+  return (
+    <Screen {...frame} footer={footer}>
+      <OfflineNotice />
+      {repliedTo && !finished && <Notice tone="success" text={t("teaching.review.replied", { name: repliedTo.name })} />}
+      {row && <Student row={row} assignment={assignment} />}
+      {shownId ? <Loaded query={conversation}>{version}</Loaded> : <Loaded query={roster}>{nothing}</Loaded>}
+      {finished && (
+        <Notice tone="success" text={t("teaching.review.finished")} action={{ label: t("teaching.review.toList"), onPress: navigation.goBack }} />
+      )}
+      {submission && !isLast && <Text variant="secondary">{t("teaching.review.goesOn")}</Text>}
+    </Screen>
+  );
+}
+
+/** Steps through the students whose ids are in `queue`, from `studentId` on. */
+export function ReviewScreen({ route, navigation }) {
+  const { courseId, itemId, studentId, queue } = route.params;
+  const { t } = useWording();
+  useWatching(courseId);
+  const roster = useFeedback("roster", [courseId, itemId]);
+  const [{ index, repliedTo }, setPlace] = useState({ index: queue.indexOf(studentId) });
+  const row = roster.data?.rows.find(({ userId }) => userId === queue[index]);
+  const isLast = index === queue.length - 1;
+
+  const frame = {
+    title: t("teaching.review.place", { number: index + 1, total: queue.length }),
+    actions: (
+      <>
+        <HeaderAction
+          iconOnly
+          icon="chevron-up"
+          label={t("teaching.review.previous")}
+          disabled={index === 0}
+          onPress={() => setPlace({ index: index - 1 })}
+        />
+        <HeaderAction
+          iconOnly
+          icon="chevron-down"
+          label={t("teaching.review.next")}
+          disabled={isLast}
+          onPress={() => setPlace({ index: index + 1 })}
+        />
+      </>
+    ),
+  };
+  const onReplied = () => setPlace({ index: isLast ? index : index + 1, repliedTo: row });
+
+  return <Review key={index} {...{ courseId, itemId, roster, row, frame, repliedTo, isLast, navigation, onReplied }} />;
+}
