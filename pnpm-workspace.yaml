@@ -11,8 +11,10 @@ ignoredBuiltDependencies:
 onlyBuiltDependencies:
   - better-sqlite3
 
-# Newer releases of these two need Node 22.
 overrides:
+  # package.json says file:, which npm understands when it installs from git. pnpm would make a copy that goes stale.
+  emotion-learning-study>@els/core: link:core
+  # Newer releases of these two need Node 22.
   eslint-plugin-expo: 1.1.0
   xml2js>sax: ^1.4.1
 # On the web it returns each blob as a view of memory that the next row overwrites.
