@@ -40,6 +40,16 @@ test("after kill -9 under load it starts again, with every acknowledged item", a
   expect(await course.missingFrom(server)).toEqual([]);
 });
 
+test("when the disk fails it acknowledges nothing, says so and exits, and starts again with what it had", async () => {
+  const course = await coursePoster(server);
+  await course.post(server);
+  await server.breakDisk();
+  await expect(course.post(server)).rejects.toThrow("fetch failed");
+  await server.restart();
+  expect(server.output()).toContain("Check that its disk works");
+  expect(await course.missingFrom(server)).toEqual([]);
+});
+
 test("shutting down finishes an open request and takes no new one", async () => {
   const teacher = await server.createUser({ role: "teacher" });
   const headers = { authorization: `Bearer ${teacher.accessToken}`, "content-type": "application/json", expect: "100-continue" };

@@ -1,4 +1,5 @@
 // The child of serverProcess.cjs: the real server, plus a clock and a database that its parent can reach.
+import fs from "node:fs";
 import { readConfig } from "../src/config.js";
 import { startServer } from "../src/index.js";
 import { prepareDataDir } from "./emptyDatabase.js";
@@ -16,6 +17,11 @@ const actions = {
   advanceClock: (ms) => (clock.advance(ms), clock.now()),
   createUser: (options) => signedInUser(server.db, clock.now(), options),
   sql: (text, ...values) => server.db.$queryRawUnsafe(text, ...values),
+  breakDisk() {
+    fs.fsyncSync = () => {
+      throw new Error("The disk is full.");
+    };
+  },
   memory: () => ({ rss: process.memoryUsage.rss(), peakRss: process.resourceUsage().maxRSS * 1024 }),
 };
 

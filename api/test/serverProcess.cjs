@@ -75,6 +75,8 @@ async function startServerProcess({ demo = false, webDir, databaseUrl, now, env:
     /** Takes `{ role, name, username, expiring }`; gives `{ id, username, name, role, accessToken, refreshToken }`. */
     createUser: (options = {}) => child.ask("createUser", options),
     sql: (text, ...values) => child.ask("sql", text, ...values),
+    /** Makes every fsync fail until the next start. */
+    breakDisk: () => child.ask("breakDisk"),
     memory: () => child.ask("memory"),
     /** Runs an operator's command, and resolves to what it printed. */
     async operator(...args) {
