@@ -12,7 +12,8 @@ import { postForm, signInClient } from "../api/test/signInClient.js";
 const ROOT = new URL("..", import.meta.url);
 const NAME = "emotion-learning-study";
 // As in an operator's shell: without what pnpm sets for its scripts.
-const fromPnpm = /^(npm_(config_user_agent|command|execpath|lifecycle_|package_)|pnpm_|NODE_PATH|NODE_TEST|DATA_DIR|DATABASE_URL)/i;
+const fromPnpm =
+  /^(npm_(config_(user_agent|verify|overrides|npm_global|_jsr)|command|execpath|lifecycle_|package_)|pnpm_|NODE_PATH|NODE_TEST|DATA_DIR|DATABASE_URL)/i;
 const env = { ...Object.fromEntries(Object.entries(process.env).filter(([name]) => !fromPnpm.test(name))), PORT: "0" };
 
 const run = (cwd, program, ...args) => execFileSync(program, args, { cwd, env, encoding: "utf8" });
