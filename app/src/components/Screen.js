@@ -12,7 +12,7 @@ import { Header } from "./Header";
  * A tab leaves room for the tab bar; any other screen gets a back arrow. `header` replaces the usual one.
  * With `scroll={false}` the children fill the space and bring their own list. `floating` lies above the tab bar.
  */
-export function Screen({ title, actions, header, footer, floating, scroll = true, children }) {
+export function Screen({ title, actions, header, footer, floating, scroll = true, scrollRef, children }) {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,6 +36,7 @@ export function Screen({ title, actions, header, footer, floating, scroll = true
       {scroll ? (
         <View role="main" style={{ flex: 1 }}>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             tabIndex={0}
             bottomOffset={footerHeight + GUTTER}
             keyboardShouldPersistTaps="handled"

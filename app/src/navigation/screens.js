@@ -1,14 +1,18 @@
+import { AccountScreen } from "@/scenes/account/AccountScreen";
 import { AnalysisScreen } from "@/scenes/analysis/AnalysisScreen";
 import { SessionDetailScreen } from "@/scenes/analysis/SessionDetailScreen";
 import { DevicesScreen } from "@/scenes/devices/DevicesScreen";
 import { FeedbackScreen } from "@/scenes/feedback/FeedbackScreen";
+import { ItemScreen } from "@/scenes/feedback/items/ItemScreen";
 import { PassageScreen } from "@/scenes/feedback/reader/PassageScreen";
 import { ReaderScreen } from "@/scenes/feedback/reader/ReaderScreen";
 import { ComposeScreen } from "@/scenes/feedback/compose/ComposeScreen";
+import { CourseThreadScreen } from "@/scenes/feedback/thread/CourseThreadScreen";
 import { ManageCourseScreen } from "@/scenes/feedback/manage/ManageCourseScreen";
 import { OpenQuestionsScreen } from "@/scenes/feedback/manage/OpenQuestionsScreen";
 import { ReviewScreen } from "@/scenes/feedback/roster/ReviewScreen";
 import { RosterScreen } from "@/scenes/feedback/roster/RosterScreen";
+import { SearchScreen } from "@/scenes/feedback/thread/SearchScreen";
 import { LiveScreen } from "@/scenes/live/LiveScreen";
 import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
@@ -23,12 +27,16 @@ export const TABS = [
 ];
 
 export const STACK_SCREENS = {
+  Account: AccountScreen,
   Compose: ComposeScreen,
   ManageCourse: ManageCourseScreen,
   OpenQuestions: OpenQuestionsScreen,
   Review: ReviewScreen,
   Roster: RosterScreen,
   Consent: ConsentScreen,
+  CourseSearch: SearchScreen,
+  CourseThread: CourseThreadScreen,
+  Item: ItemScreen,
   MoodEntry: MoodEntryScreen,
   Passage: PassageScreen,
   Reader: ReaderScreen,

@@ -22,7 +22,8 @@ function SignedIn({ user }) {
 
   const [signOut, busy] = useAction(async () => {
     const body = count ? `${t("account.unsent", { count })}. ${t("account.signOutUnsent")}` : t("account.signOutBody");
-    if (await confirm({ title: t("account.signOutTitle"), body, confirmLabel: t("account.signOut"), destructive: count > 0 })) await account.signOut();
+    if (await confirm({ title: t("account.signOutTitle"), body, confirmLabel: t("account.signOut"), destructive: count > 0 }))
+      await account.signOut();
   }, "errors");
 
   return (

@@ -32,7 +32,8 @@ export function CourseList({ user }) {
 
   function show(courses) {
     if (!courses.length && !listed) return <NotLoaded />;
-    if (!courses.length) return <EmptyState icon="school-outline" title={t("courses.none")} text={t(`courses.noneText.${user.role}`)} action={main} />;
+    if (!courses.length)
+      return <EmptyState icon="school-outline" title={t("courses.none")} text={t(`courses.noneText.${user.role}`)} action={main} />;
     return (
       <Stack>
         <Text variant="section">{t("courses.title")}</Text>

@@ -32,6 +32,7 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
   const above = useFeedback("conversation", [courseId, parent?.id], { enabled: Boolean(parent), select: ancestorsIn }).data;
   // The choice outlasts a sent comment, so that a second one doesn't reveal a hidden name.
   const [chosen, setChosen] = useState();
+  const [started, setStarted] = useState(false);
   const maxHeight = useWindowDimensions().height / 4;
 
   const ancestors = parent ? [parent, ...(above ?? [])] : [];
@@ -64,17 +65,20 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
     onSent?.(id);
   }, "errors");
 
+  const open = started || body !== "" || Boolean(parent);
   const label = t(parent?.kind === "comment" || parent?.kind === "submission" ? "feedback.composer.reply" : "feedback.composer.comment");
 
   return (
-    <View style={{ marginTop: -8 }}>
-      <Audience
-        value={visibility}
-        choices={visibilityChoices(role, ancestors)}
-        role={role}
-        ancestors={ancestors}
-        onChange={(choice) => change({ visibility: choice })}
-      />
+    <View style={{ marginTop: open ? -8 : 0 }}>
+      {open && (
+        <Audience
+          value={visibility}
+          choices={visibilityChoices(role, ancestors)}
+          role={role}
+          ancestors={ancestors}
+          onChange={(choice) => change({ visibility: choice })}
+        />
+      )}
       <Row style={{ alignItems: "flex-end" }}>
         <Fill>
           <TextField
@@ -86,6 +90,7 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
             limit={MAX_BODY_CHARS}
             value={body}
             onChangeText={(text) => change({ body: text })}
+            onFocus={() => setStarted(true)}
             onKeyPress={onSendKeys(send)}
             style={[GROWS_WITH_TEXT, { minHeight: CONTROL_HEIGHT, maxHeight }]}
           />

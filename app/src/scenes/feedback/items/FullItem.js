@@ -20,7 +20,9 @@ export function FullItem({ item, onReply }) {
     <ItemCard item={item} onReply={onReply}>
       {!item.deleted && (isSubmission || hasRoster || hasPassages) && (
         <>
-          {hasPassages && <Button kind={isSubmission ? "outlined" : "filled"} icon="book-open-outline" label={t("feedback.item.read")} onPress={goTo("Reader")} />}
+          {hasPassages && (
+            <Button kind={isSubmission ? "outlined" : "filled"} icon="book-open-outline" label={t("feedback.item.read")} onPress={goTo("Reader")} />
+          )}
           {hasRoster && <Button icon="account-check-outline" label={t("feedback.item.roster")} onPress={goTo("Roster")} />}
           {isSubmission && <Receipt item={item} />}
           {isSubmission && <EarlierTexts item={item} />}

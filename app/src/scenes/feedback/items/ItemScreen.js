@@ -88,7 +88,11 @@ function Missing({ courseId }) {
   const navigation = useNavigation();
   const complete = useFeedback("thread", [courseId, { limit: 1 }]).data?.complete;
   const action = { label: t("feedback.item.toCourse"), onPress: () => navigation.popTo("CourseThread", { courseId }) };
-  return complete ? <EmptyState icon="comment-off-outline" title={t("feedback.item.gone")} text={t("feedback.item.goneText")} action={action} /> : <NotLoaded />;
+  return complete ? (
+    <EmptyState icon="comment-off-outline" title={t("feedback.item.gone")} text={t("feedback.item.goneText")} action={action} />
+  ) : (
+    <NotLoaded />
+  );
 }
 
 export function ItemScreen({ route }) {

@@ -46,7 +46,12 @@ export function OwnWork({ assignment, versions, onReply }) {
       )}
       {assignment.deleted ? null : (
         <>
-          <Button kind={newest ? "outlined" : "filled"} icon="tray-arrow-up" label={t(newest ? "feedback.work.resubmit" : "feedback.work.submit")} onPress={compose} />
+          <Button
+            kind={newest ? "outlined" : "filled"}
+            icon="tray-arrow-up"
+            label={t(newest ? "feedback.work.resubmit" : "feedback.work.submit")}
+            onPress={compose}
+          />
           {overdue ? <Text variant="secondary">{t("feedback.work.overdue")}</Text> : null}
         </>
       )}

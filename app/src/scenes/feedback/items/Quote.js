@@ -8,13 +8,13 @@ import { useColors, useWording } from "@/context/AppearanceContext";
 import { Highlighted } from "./Highlighted";
 
 /** A passage of the item `itemId`, which opens in the reader. */
-export function Quote({ courseId, itemId, passage, terms }) {
+export function Quote({ courseId, itemId, passage, terms, query }) {
   const { t, format } = useWording();
   const colors = useColors();
   const navigation = useNavigation();
   const { id, startMs, speaker, text, state = "current" } = passage;
   const source = [startMs === null ? t("feedback.quote.passage") : format.elapsed(startMs), speaker].filter(Boolean).join(" · ");
-  const open = state === "removed" ? undefined : () => navigation.push("Reader", { courseId, itemId, passageId: id });
+  const open = state === "removed" ? undefined : () => navigation.push("Reader", { courseId, itemId, passageId: id, query });
   const Base = open ? Touchable : View;
   const look = { flexDirection: "row", alignItems: "center", padding: 8, paddingLeft: 10, borderLeftWidth: 3, borderRadius: 6 };
 

@@ -19,5 +19,7 @@ export function Receipt({ item }) {
   }
   const queued = writtenAt && (late || Date.parse(updatedAt) - Date.parse(writtenAt) > QUEUED_MS);
   const lines = [queued && say("written", writtenAt), edited && say("firstReceived", createdAt), late && say("due", effectiveDueAt)];
-  return <Notice tone={late ? "warning" : "success"} title={say(late ? "receivedLate" : "received", updatedAt)} text={lines.filter(Boolean).join("\n")} />;
+  return (
+    <Notice tone={late ? "warning" : "success"} title={say(late ? "receivedLate" : "received", updatedAt)} text={lines.filter(Boolean).join("\n")} />
+  );
 }

@@ -43,7 +43,13 @@ function Thread({ course }) {
   const showAll = () => setFilter("all");
   const showUnsent = () => setFilter("unsent");
   const hasFailed = course.failedCount > 0 && filter !== "unsent";
-  const noMatch = <EmptyState icon="filter-outline" title={t("courses.thread.emptyFilter")} action={{ kind: "outlined", label: t("courses.thread.showAll"), onPress: showAll }} />;
+  const noMatch = (
+    <EmptyState
+      icon="filter-outline"
+      title={t("courses.thread.emptyFilter")}
+      action={{ kind: "outlined", label: t("courses.thread.showAll"), onPress: showAll }}
+    />
+  );
 
   function body() {
     if (filter === "unsent") return <UnsentList course={course} onShowThread={showAll} />;
@@ -58,7 +64,12 @@ function Thread({ course }) {
       title={course.title}
       actions={
         <>
-          <HeaderAction iconOnly icon="magnify" label={t("courses.search.open")} onPress={() => navigation.navigate("CourseSearch", { courseId: course.id })} />
+          <HeaderAction
+            iconOnly
+            icon="magnify"
+            label={t("courses.search.open")}
+            onPress={() => navigation.navigate("CourseSearch", { courseId: course.id })}
+          />
           <CourseMenu course={course} onShowUnsent={showUnsent} />
         </>
       }
@@ -68,7 +79,16 @@ function Thread({ course }) {
       {offline || hasFailed ? (
         <ListRow>
           <OfflineNotice />
-          {hasFailed ? <Button compact tone="errorContainer" icon="alert-circle-outline" label={t("courses.unsent.failed", { count: course.failedCount })} onPress={showUnsent} style={{ alignSelf: "stretch" }} /> : null}
+          {hasFailed ? (
+            <Button
+              compact
+              tone="errorContainer"
+              icon="alert-circle-outline"
+              label={t("courses.unsent.failed", { count: course.failedCount })}
+              onPress={showUnsent}
+              style={{ alignSelf: "stretch" }}
+            />
+          ) : null}
         </ListRow>
       ) : null}
       {body()}
@@ -89,5 +109,9 @@ function FormerCourse({ course }) {
 }
 
 export function CourseThreadScreen({ route }) {
-  return <CourseGate courseId={route.params.courseId}>{(course) => (course.member ? <Thread course={course} /> : <FormerCourse course={course} />)}</CourseGate>;
+  return (
+    <CourseGate courseId={route.params.courseId}>
+      {(course) => (course.member ? <Thread course={course} /> : <FormerCourse course={course} />)}
+    </CourseGate>
+  );
 }

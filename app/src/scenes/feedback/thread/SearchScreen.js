@@ -42,7 +42,12 @@ function Results({ courseId, query }) {
   const search = useFeedback("search", [courseId, query, { limit }], { keepPrevious: true });
   const terms = useMemo(() => searchTerms(query), [query]);
   const rows = useMemo(() => search.data?.hits.map((hit) => ({ id: hit.item.id, ...hit })), [search.data]);
-  if (!rows) return <ListRow><Loaded query={search} /></ListRow>;
+  if (!rows)
+    return (
+      <ListRow>
+        <Loaded query={search} />
+      </ListRow>
+    );
 
   const { hasMore, everywhere } = search.data;
   const count = hasMore ? t("courses.search.manyHits", { total: rows.length }) : t("courses.search.hits", { count: rows.length });
@@ -80,7 +85,18 @@ function Search({ courseId }) {
   return (
     <Screen scroll={false} title={label}>
       <ListRow>
-        <TextField autoFocus hideLabel label={label} placeholder={t("courses.search.placeholder")} returnKeyType="search" autoCorrect={false} limit={MAX_QUERY_CHARS} value={typed} onChangeText={setTyped} style={{ marginTop: 8 }} />
+        <TextField
+          autoFocus
+          hideLabel
+          label={label}
+          placeholder={t("courses.search.placeholder")}
+          returnKeyType="search"
+          autoCorrect={false}
+          limit={MAX_QUERY_CHARS}
+          value={typed}
+          onChangeText={setTyped}
+          style={{ marginTop: 8 }}
+        />
         {query ? null : <EmptyState icon="magnify" title={t("courses.search.prompt")} text={t("courses.search.promptText")} />}
       </ListRow>
       {query ? <Results key={query} courseId={courseId} query={query} /> : null}

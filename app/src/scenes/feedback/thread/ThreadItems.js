@@ -88,4 +88,3 @@ export function ThreadItems({ ref, course, page, readUpTo, marksRead, atLatest, 
     </>
   );
 }
-

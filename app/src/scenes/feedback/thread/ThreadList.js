@@ -19,10 +19,16 @@ function Window({ ref, course, kind, opening, empty, onRestart }) {
   const atLatest = window.befores.length === 0;
 
   if (!fresh) return null;
-  if (!page) return <ListRow><Loaded query={query} /></ListRow>;
+  if (!page)
+    return (
+      <ListRow>
+        <Loaded query={query} />
+      </ListRow>
+    );
   if (!page.items.length) return <ListRow>{page.complete ? empty : <NotLoaded />}</ListRow>;
   return (
-    <ThreadItems ref={ref}
+    <ThreadItems
+      ref={ref}
       course={course}
       page={page}
       readUpTo={opening.readUpTo}

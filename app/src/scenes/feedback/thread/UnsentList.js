@@ -31,7 +31,11 @@ function DraftCard({ course, draft, parts, onResume }) {
   return (
     <Card gap={6} style={{ padding: 12, borderStyle: "dashed" }}>
       <Text variant="secondary">{t("courses.unsent.draft", { when: format.dateTime(draft.savedAt) })}</Text>
-      {title ? <Text selectable variant="cardTitle">{title}</Text> : null}
+      {title ? (
+        <Text selectable variant="cardTitle">
+          {title}
+        </Text>
+      ) : null}
       {body ? <Text selectable>{body}</Text> : null}
       <Row wrap gap={4}>
         {course.member && route ? <Button compact kind="outlined" label={t("courses.unsent.resume")} onPress={() => onResume(route)} /> : null}
