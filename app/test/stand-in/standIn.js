@@ -4,7 +4,8 @@ import { OAUTH_PATHS } from "@els/core/api/oauth";
 import { parseRequest } from "@els/core/api/request";
 import { routes } from "@els/core/api/routes";
 import { systemClock } from "@/services/clock";
-import { createCourseHandlers } from "./courseHandlers";
+import { createCourses } from "./courses";
+import { createStudyHandlers } from "./study";
 
 function findRoute(method, pathname) {
   for (const route of Object.values(routes)) {
@@ -22,7 +23,8 @@ export function createStandIn({ clock = systemClock } = {}) {
   const users = new Map();
   const accessTokens = new Map();
   const refreshTokens = new Map();
-  const handlers = { getMe: ({ user }) => user, ...createCourseHandlers() };
+  const courses = createCourses();
+  const handlers = { getMe: ({ user }) => user, ...courses.handlers, ...createStudyHandlers(courses) };
   let delayMs = 0;
   let failures = [];
 

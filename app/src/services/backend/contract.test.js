@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { packMinute } from "@els/core/samples/packedMinute";
+import { DEMO_STUDY_CODE } from "@els/core/sync/studyCode";
 import { withRealServer } from "@test/realServer";
 import { createStandIn } from "@test/stand-in/standIn";
 import { startTestClass } from "@test/testClass";
 
 describe.each([
-  ["the real API", withRealServer()],
+  ["the real API", withRealServer({ demo: true })],
   ["the stand-in", createStandIn()],
 ])("%s", (_, server) => {
   let course, teacher, student, classmate;
@@ -79,6 +81,47 @@ describe.each([
     const { item } = await post(teacher, { kind: "transcript", title: "Lecture", lectureDate: "2027-01-12", passages });
     expect(item).toMatchObject({ preview: "Good morning.", passageCount: 1, durationMs: 9000 });
     expect(await call(student, "getPassages", { itemId: item.id })).toEqual({ id: item.id, revision: 1, passages });
+  });
+
+  describe("in a study", () => {
+    const START = Date.parse("2026-01-12T08:00:00Z");
+    const session = { id: randomUUID(), revision: 1, startedAt: START, endedAt: null, samplingRateHz: 1, timeZone: "UTC", simulated: true };
+    const mood = { id: randomUUID(), revision: 1, ts: START, sessionId: session.id, valence: 2, arousal: 4 };
+    let participantId;
+
+    const join = async () => (participantId = (await call(student, "joinStudy", { body: { code: DEMO_STUDY_CODE } })).participant.id);
+    const upload = (route, record) => call(student, route, { body: { participantId, sentAt: Date.now(), records: [record] } });
+    function uploadSamples(...offsets) {
+      const packed = packMinute({ offsets, edas: offsets.map(() => 30_000), levels: offsets.map(() => 50) }, 1);
+      const minutes = [{ startTs: START, data: Buffer.from(packed).toString("base64") }];
+      return call(student, "uploadSamples", { body: { sessionId: session.id, samplingRateHz: 1, minutes } });
+    }
+
+    beforeEach(async () => {
+      await join();
+      await upload("uploadSessions", session);
+      await upload("uploadMoodEntries", mood);
+      await uploadSamples(0, 1000);
+      await post(student);
+    });
+
+    test("takes each sample and record once", async () => {
+      expect(await upload("uploadSessions", session)).toEqual({ outcomes: [{ id: session.id, outcome: "stored" }] });
+      expect(await uploadSamples(1000, 2000)).toEqual({ sessionId: session.id, received: 2 });
+      expect(await call(student, "countMyData")).toEqual({ sessions: 1, samples: 3, moodEntries: 1, submissions: 0, comments: 1, courses: [] });
+    });
+
+    test.each([
+      ["deleteStudyData", 1],
+      ["deleteAllData", 0],
+    ])("after %s nothing comes back", async (route, comments) => {
+      expect(await call(student, route)).toMatchObject({ participant: null, deletion: { agoMs: 0 } });
+      await expect(upload("uploadSessions", session)).rejects.toMatchObject({ code: "not_participating" });
+      await join();
+      expect(await upload("uploadMoodEntries", mood)).toMatchObject({ outcomes: [{ outcome: "before_deletion" }] });
+      await expect(uploadSamples(0)).rejects.toMatchObject({ code: "session_unknown" });
+      expect(await call(student, "countMyData")).toMatchObject({ sessions: 0, samples: 0, moodEntries: 0, comments });
+    });
   });
 
   test("refuses with the same codes", async () => {

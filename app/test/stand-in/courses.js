@@ -39,8 +39,18 @@ function describe(viewer) {
   return { id, title, role: viewer.role, teacherNames: named("teacher"), ...forTeachers, unreadCount, readUpTo: viewer.readUpTo, nextDue: null };
 }
 
+const contentOf = ({ passages, writtenAt = null, ...fields }) => ({
+  ...textOf(fields),
+  ...(passages && { passages, ...summarisePassages(passages) }),
+  ...("dueAt" in fields && { effectiveDueAt: fields.dueAt }),
+  writtenAt,
+});
+const BLANKED = { ...contentOf({ title: null, body: "", passages: [] }), deleted: true, edited: false, question: false, authorRole: null };
+
+const writtenBy = (user, items, kind) => items.filter((item) => item.authorId === user.id && !item.deleted && (!kind || item.kind === kind));
+
 /** Courses and items. What teachers alone do (hiding, extensions, rosters) and the next due date are left to the real server. */
-export function createCourseHandlers() {
+export function createCourses() {
   const courses = new Map();
   let stamp = 0;
 
@@ -66,13 +76,6 @@ export function createCourseHandlers() {
     return { ...item.receipts.get(key), item: sees(viewer, item) ? present(viewer, item) : null };
   }
 
-  const contentOf = ({ passages, writtenAt = null, ...fields }) => ({
-    ...textOf(fields),
-    ...(passages && { passages, ...summarisePassages(passages) }),
-    ...("dueAt" in fields && { effectiveDueAt: fields.dueAt }),
-    writtenAt,
-  });
-
   function insert(viewer, fields, now) {
     const parent = fields.parentId && seen(viewer, fields.parentId, "parent_not_found");
     refuseIf(refusalToCreate(viewer.role, fields, parent));
@@ -95,7 +98,7 @@ export function createCourseHandlers() {
       });
     });
 
-  return {
+  const handlers = {
     listCourses: ({ user }) => [...courses.values()].flatMap(({ members }) => (members.has(user.id) ? [describe(members.get(user.id))] : [])),
     createCourse({ user, body: { id = randomUUID(), title } }) {
       refuseIf(user.role !== "teacher" && "teachers_only");
@@ -137,7 +140,20 @@ export function createCourseHandlers() {
     ),
     deleteItem: change(
       () => "delete",
-      () => ({ ...contentOf({ title: null, body: "", passages: [] }), deleted: true, edited: false, question: false, authorRole: null }),
+      () => BLANKED,
     ),
+  };
+
+  const allItems = () => [...courses.values()].flatMap(({ items }) => items);
+  return {
+    handlers,
+    count(user) {
+      const count = (items, kind) => writtenBy(user, items, kind).length;
+      const taught = [...courses.values()]
+        .map(({ id, title, items }) => ({ id, title, assignments: count(items, "assignment"), transcripts: count(items, "transcript") }))
+        .filter(({ assignments, transcripts }) => assignments + transcripts > 0);
+      return { submissions: count(allItems(), "submission"), comments: count(allItems(), "comment"), courses: taught };
+    },
+    erase: (user) => writtenBy(user, allItems()).forEach((item) => Object.assign(item, BLANKED, { stamp: ++stamp })),
   };
 }
