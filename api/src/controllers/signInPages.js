@@ -2,6 +2,7 @@ import { CLIENT_ID } from "@els/core/api/oauth";
 import { z } from "zod";
 import { DEMO_ACCOUNTS } from "../demo/accounts.js";
 import { hrefWith, sendPage, serveForm } from "../pages/page.js";
+import { FormError } from "../services/accounts/credentials.js";
 import { findInvitation } from "../services/accounts/invitations.js";
 import { redirectUrisOf } from "../services/accounts/oauthServer.js";
 import { findReset, resetPassword } from "../services/accounts/resetLinks.js";
@@ -67,7 +68,10 @@ export function signInPages(context, oauth) {
       if (!(await findInvitation(db, code, clock.now()))) return sendPage(req, res, USED_LINK);
       const page = { title: "register", intro: "invitationIntro", fields: ACCOUNT_FIELDS, button: "registerButton" };
       await serveForm({ req, res, log }, page, async (form) => {
-        await register(context, { ...form, code }, req.ip);
+        await register(context, { ...form, code }, req.ip).catch((error) => {
+          // This form has no field for the code. A double click gets here.
+          throw error.problems?.code ? new FormError({ form: "linkUsed" }) : error;
+        });
         sendPage(req, res, { ...FINISHED, title: "registered" });
       });
     },

@@ -79,6 +79,12 @@ describe("an invitation", () => {
     expect((await fetch(link)).status).toBe(404);
   });
 
+  test("tells the slower of two who post its link that it is used", async () => {
+    const link = linkOf(await inviteTeacher(api.db, api.clock.now()));
+    const pages = await Promise.all([postForm(link, newAccount()), postForm(link, newAccount())]);
+    expect(pages.map(({ text }) => text.includes(TEXTS.en.linkUsed)).sort()).toEqual([false, true]);
+  });
+
   test("expires", async () => {
     const code = await inviteTeacher(api.db, api.clock.now());
     api.clock.advance(14 * DAY);

@@ -44,7 +44,7 @@ const en = {
   wait: (minutes) => `There have been too many attempts. Please try again in ${minutes === 1 ? "a minute" : `${minutes} minutes`}.`,
   failed: "That didn't work just now. Please try again in a moment.",
   linkTitle: "This link doesn't work",
-  linkUsed: "It has expired or was already used. Ask the study team for a new one.",
+  linkUsed: "It has expired or was already used. If that was you just now, sign in from the app. Otherwise ask the study team for a new one.",
   requestInvalid: "Go back to the app and choose Sign in again. If that doesn't help, tell the study team.",
 };
 
@@ -92,7 +92,8 @@ const de = {
   wait: (minutes) => `Es gab zu viele Versuche. Bitte versuchen Sie es in ${minutes === 1 ? "einer Minute" : `${minutes} Minuten`} wieder.`,
   failed: "Das hat gerade nicht geklappt. Bitte versuchen Sie es gleich noch einmal.",
   linkTitle: "Dieser Link funktioniert nicht",
-  linkUsed: "Er ist abgelaufen oder wurde schon benutzt. Bitten Sie das Studienteam um einen neuen.",
+  linkUsed:
+    "Er ist abgelaufen oder wurde schon benutzt. Wenn Sie das eben selbst waren, melden Sie sich in der App an. Sonst bitten Sie das Studienteam um einen neuen.",
   requestInvalid: "Gehen Sie zurück zur App und wählen Sie noch einmal Anmelden. Hilft das nicht, sagen Sie dem Studienteam Bescheid.",
 };
 
