@@ -15,12 +15,12 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
   const revoke = createRevocations({ storage, oauth, connection: transport.connection });
   const store = createStore({ user: null, expired: false });
   const last = await db.read(readLastSignIn);
-  let lastUser = last?.user ?? null;
+  let lastId = last?.user.id ?? null;
   let tokens = null;
   let ending = Promise.resolve();
 
   function begin(user, granted) {
-    lastUser = user;
+    lastId = user.id;
     tokens = createTokens({ userId: user.id, granted, storage, oauth, clock, onLost: end });
     store.set({ user, expired: false });
     return tokens.load().catch(() => {});
@@ -32,7 +32,7 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
     const refreshToken = await ended;
     if (refreshToken && !expired) revoke(refreshToken);
     await forgetTokens();
-    await db.write([], (tx) => writeLastSignIn(tx, { user: lastUser, signedIn: false }));
+    await db.write([], (tx) => writeLastSignIn(tx, { user: { id: lastId }, signedIn: false }));
   }
 
   function end({ expired }) {
@@ -51,7 +51,7 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
     subscribe: store.subscribe,
 
     /** The account that is signed in or was last, or null before the first sign-in. */
-    lastAccountId: () => lastUser?.id ?? null,
+    lastAccountId: () => lastId,
 
     /**
      * Opens the backend's page in `{ language, theme }` ("light" or "dark"). Call it straight from the tap, or a browser blocks the popup.

@@ -142,6 +142,6 @@ test.each([
 
   const tables = await teacher.db.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
   const stored = JSON.stringify(await Promise.all(tables.map(({ name }) => teacher.db.all(`SELECT * FROM ${name}`))));
-  for (const secret of ["Confidential", student.user.name, joinCode]) expect(stored).not.toContain(secret);
+  for (const secret of ["Confidential", student.user.name, teacher.user.username, joinCode]) expect(stored).not.toContain(secret);
   expect(stored).toContain("Unsent");
 });
