@@ -30,6 +30,18 @@ for (const language of ["en", "de"]) {
   });
 }
 
+test("the page takes the app's design, else the system's", async ({ page, server }) => {
+  for (const [theme, system, expected] of [
+    ["dark", "light", "dark"],
+    ["light", "dark", "light"],
+    ["", "dark", "dark"],
+  ]) {
+    await page.emulateMedia({ colorScheme: system });
+    await page.goto((await signInClient(server.url).begin({ theme })).pageUrl);
+    await expect(page.locator("html")).toHaveCSS("color-scheme", expected);
+  }
+});
+
 test.describe("without JavaScript", () => {
   test.use({ javaScriptEnabled: false, demo: false });
 

@@ -6,6 +6,8 @@ import { TEXTS } from "./texts.js";
 
 const TEMPLATE = readFileSync(new URL("page.mustache", import.meta.url), "utf8");
 const LANGUAGES = Object.keys(TEXTS);
+// The app passes its design on. A link from the operator follows the system's.
+const DARK_MEDIA = new Map(Object.entries({ dark: "all", light: "not all" }));
 
 const FIELDS = {
   code: { name: "code", hint: "codeHint", autocomplete: "off", autocapitalize: "characters" },
@@ -45,7 +47,7 @@ export function sendPage(req, res, page) {
   const view = {
     t,
     language,
-    theme: ["light", "dark"].includes(req.query.theme) ? req.query.theme : "system",
+    darkMedia: DARK_MEDIA.get(req.query.theme) ?? "(prefers-color-scheme: dark)",
     // A finished page can't be loaded again, since its link is used up.
     other: !page.finished && { language: other, label: TEXTS[other].language, href: hrefWith(req, { ui_locales: other }) },
     ...Object.fromEntries(["title", "intro", "button", "footnote"].map((part) => [part, t[page[part]]])),

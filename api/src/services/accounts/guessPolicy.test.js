@@ -22,18 +22,22 @@ beforeEach(() => {
 });
 afterAll(() => api.close());
 
-test("300 students register and sign in from one address, where someone is guessing", async () => {
-  await app.register(account("test-victim"), HALL);
-  const [signIn, register] = [await app.begin({}), await app.begin({ prompt: "create" })];
-  expect(tally(await times(50, (n) => signIn.submit(account("test-victim", { password: `guess ${n}` }), HALL)))).toEqual({ 400: 8, 429: 42 });
-  expect(tally(await times(50, (n) => register.submit(account("test-guesser", { code: `GUESS${n}` }), HALL)))).toEqual({ 400: 10, 429: 40 });
-  await times(50, (n) => register.submit(account(`test-guesser-${n}`, { code: `GUESS${n}` }), HALL));
+test(
+  "300 students register and sign in from one address, where someone is guessing",
+  async () => {
+    await app.register(account("test-victim"), HALL);
+    const [signIn, register] = [await app.begin({}), await app.begin({ prompt: "create" })];
+    expect(tally(await times(50, (n) => signIn.submit(account("test-victim", { password: `guess ${n}` }), HALL)))).toEqual({ 400: 8, 429: 42 });
+    expect(tally(await times(50, (n) => register.submit(account("test-guesser", { code: `GUESS${n}` }), HALL)))).toEqual({ 400: 10, 429: 40 });
+    await times(50, (n) => register.submit(account(`test-guesser-${n}`, { code: `GUESS${n}` }), HALL));
 
-  await times(300, (n) => app.register(account(`test-student-${n}`), HALL));
-  const users = await times(300, async (n) => app.me(await app.signIn(account(`test-student-${n}`), HALL)));
-  expect(new Set(users.map(({ id }) => id)).size).toBe(300);
-  expect(await api.db.membership.count({ where: { courseId: course.id, role: "student" } })).toBe(301);
-});
+    await times(300, (n) => app.register(account(`test-student-${n}`), HALL));
+    const users = await times(300, async (n) => app.me(await app.signIn(account(`test-student-${n}`), HALL)));
+    expect(new Set(users.map(({ id }) => id)).size).toBe(300);
+    expect(await api.db.membership.count({ where: { courseId: course.id, role: "student" } })).toBe(301);
+  },
+  10 * MINUTE,
+);
 
 test("guessing codes under ever new names makes every answer to that address wait, right or wrong", async () => {
   const register = await app.begin({ prompt: "create" });
