@@ -5,16 +5,15 @@ import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useFeedback, useUser, useWatching } from "@/hooks/useFeedback";
 import { useStored } from "@/hooks/useStored";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { ComposeForm } from "./ComposeForm";
 import { draftKeysOf } from "./useComposition";
 
-export function ComposeScreen({ route }) {
-  const { courseId, kind, parentId, itemId } = route.params;
+function Compose({ courseId, kind, parentId, itemId }) {
   const { t } = useWording();
   const { feedback } = useServices();
-  const keys = draftKeysOf(route.params);
+  const keys = draftKeysOf({ kind, parentId, itemId });
   const identity = `${useUser()?.id} ${courseId} ${keys.fields}`;
-  useWatching(courseId);
 
   // Read once: from then on the form holds the newest text.
   const readStart = async () => ({
@@ -36,4 +35,9 @@ export function ComposeScreen({ route }) {
       <Loaded query={start}>{() => <EmptyState icon="file-hidden" title={t("compose.gone")} />}</Loaded>
     </Screen>
   );
+}
+
+export function ComposeScreen({ route }) {
+  useWatching(route.params.courseId);
+  return <CourseGate courseId={route.params.courseId}>{() => <Compose {...route.params} />}</CourseGate>;
 }

@@ -6,13 +6,13 @@ import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { AddTeacherSheet } from "./AddTeacherSheet";
 import { CourseTitle } from "./CourseTitle";
 import { JoinCode } from "./JoinCode";
 import { MemberRow } from "./MemberRow";
 import { PeopleSearch, usePeopleSearch } from "./PeopleSearch";
-import { TeachersOnly } from "./TeachersOnly";
 
 // Joining changes no item, so nothing else would reload the list while a hall types in the code.
 const MEMBERS_EVERY_MS = 10_000;
@@ -40,7 +40,7 @@ function Management({ course }) {
   );
 
   return (
-    <>
+    <Screen title={t("teaching.manage")} scroll={false}>
       <ColumnList
         header={header}
         data={search.found}
@@ -49,17 +49,11 @@ function Management({ course }) {
         empty={<Loaded query={members}>{() => <Text color="onSurfaceVariant">{t("teaching.nobodyFound")}</Text>}</Loaded>}
       />
       {adding && <AddTeacherSheet courseId={course.id} onClose={() => setAdding(false)} />}
-    </>
+    </Screen>
   );
 }
 
 export function ManageCourseScreen({ route }) {
-  const { courseId } = route.params;
-  const { t } = useWording();
-  useWatching(courseId);
-  return (
-    <Screen title={t("teaching.manage")} scroll={false}>
-      <TeachersOnly courseId={courseId}>{(course) => <Management course={course} />}</TeachersOnly>
-    </Screen>
-  );
+  useWatching(route.params.courseId);
+  return <CourseGate courseId={route.params.courseId}>{(course) => <Management course={course} />}</CourseGate>;
 }

@@ -14,10 +14,10 @@ import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
 import { headlineOf } from "@/scenes/feedback/items/itemWords";
-import { TeachersOnly } from "./TeachersOnly";
 
 function Question({ question, onAnswer, onMarked }) {
   const { t } = useWording();
@@ -56,11 +56,9 @@ function Answer({ question, onClose }) {
   );
 }
 
-export function OpenQuestionsScreen({ route }) {
-  const { courseId } = route.params;
+function OpenQuestions({ courseId }) {
   const { t } = useWording();
   const { feedback } = useServices();
-  useWatching(courseId);
   const questions = useFeedback("openQuestions", [courseId]);
   const [answering, setAnswering] = useState(null);
   const [marked, setMarked] = useState(null);
@@ -82,17 +80,18 @@ export function OpenQuestionsScreen({ route }) {
 
   return (
     <Screen title={t("teaching.questions.title")} scroll={false} footer={footer}>
-      <TeachersOnly courseId={courseId}>
-        {() => (
-          <ColumnList
-            header={header}
-            data={questions.data}
-            keyExtractor={(question) => question.id}
-            renderItem={({ item }) => <Question question={item} onAnswer={setAnswering} onMarked={setMarked} />}
-            empty={<Loaded query={questions}>{none}</Loaded>}
-          />
-        )}
-      </TeachersOnly>
+      <ColumnList
+        header={header}
+        data={questions.data}
+        keyExtractor={(question) => question.id}
+        renderItem={({ item }) => <Question question={item} onAnswer={setAnswering} onMarked={setMarked} />}
+        empty={<Loaded query={questions}>{none}</Loaded>}
+      />
     </Screen>
   );
+}
+
+export function OpenQuestionsScreen({ route }) {
+  useWatching(route.params.courseId);
+  return <CourseGate courseId={route.params.courseId}>{() => <OpenQuestions {...route.params} />}</CourseGate>;
 }

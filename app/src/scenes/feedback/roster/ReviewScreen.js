@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/Button";
@@ -12,9 +13,10 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Replies } from "@/scenes/feedback/items/Conversation";
-import { ItemCard } from "@/scenes/feedback/items/ItemCard";
+import { FullItem } from "@/scenes/feedback/items/FullItem";
 import { ExtensionSheet } from "./ExtensionSheet";
 import { StateTags } from "./RosterRow";
 
@@ -41,23 +43,22 @@ function Student({ row, assignment }) {
   );
 }
 
-function Version({ conversation: { item, versions, replies }, onChoose, onRead }) {
+function Version({ conversation: { item, versions, replies }, onChoose }) {
   const { t } = useWording();
   const options = versions.map(({ id, version }) => ({ value: id, label: t("feedback.tags.version", { version }) }));
   return (
     <>
       {versions.length > 1 && <OptionChips label={t("teaching.review.versions")} options={options} value={item.id} onChange={onChoose} />}
       {versions[versions.length - 1]?.position > item.position && <Notice text={t("teaching.review.newer")} />}
-      <ItemCard item={item}>
-        {item.passageCount > 0 && <Button kind="outlined" icon="text-box-outline" label={t("feedback.item.read")} onPress={onRead} />}
-      </ItemCard>
-      <Replies key={item.id} itemId={item.id} replies={replies} />
+      <FullItem key={item.id} item={item} />
+      <Replies key={`below ${item.id}`} itemId={item.id} replies={replies} />
     </>
   );
 }
 
-function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, navigation, onReplied }) {
+function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, onReplied }) {
   const { t } = useWording();
+  const navigation = useNavigation();
   // A version that arrives while the teacher writes must not take the place of the one that they are answering.
   const [shownId, setShownId] = useState(null);
   const conversation = useFeedback("conversation", [courseId, shownId], { enabled: Boolean(shownId) });
@@ -67,9 +68,7 @@ function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, navig
   const newestId = row?.submissionId ?? null;
   if ((!shownId || withdrawn) && shownId !== newestId) setShownId(newestId);
 
-  const read = () => navigation.push("Reader", { courseId, itemId: shownId });
-  const version = (found) =>
-    found ? <Version conversation={found} onChoose={setShownId} onRead={read} /> : <Notice text={t("teaching.review.notHere")} />;
+  const version = (found) => (found ? <Version conversation={found} onChoose={setShownId} /> : <Notice text={t("teaching.review.notHere")} />);
   const nothing = () => <EmptyState icon="tray-remove" title={t("teaching.review.nothing")} text={t("teaching.review.nothingText")} />;
   // With a hardware keyboard the next reply can be typed at once. A phone's would cover the text that is to be read.
   const autoFocus = Platform.OS === "web" && Boolean(repliedTo);
@@ -91,10 +90,8 @@ function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, navig
 }
 
 /** Steps through the students whose ids are in `queue`, from `studentId` on. */
-export function ReviewScreen({ route, navigation }) {
-  const { courseId, itemId, studentId, queue } = route.params;
+function Queue({ courseId, itemId, studentId, queue }) {
   const { t } = useWording();
-  useWatching(courseId);
   const roster = useFeedback("roster", [courseId, itemId]);
   const [{ index, repliedTo }, setPlace] = useState({ index: queue.indexOf(studentId) });
   const row = roster.data?.rows.find(({ userId }) => userId === queue[index]);
@@ -123,5 +120,10 @@ export function ReviewScreen({ route, navigation }) {
   };
   const onReplied = () => setPlace({ index: isLast ? index : index + 1, repliedTo: row });
 
-  return <Review key={index} {...{ courseId, itemId, roster, row, frame, repliedTo, isLast, navigation, onReplied }} />;
+  return <Review key={index} {...{ courseId, itemId, roster, row, frame, repliedTo, isLast, onReplied }} />;
+}
+
+export function ReviewScreen({ route }) {
+  useWatching(route.params.courseId);
+  return <CourseGate courseId={route.params.courseId}>{() => <Queue {...route.params} />}</CourseGate>;
 }

@@ -1,4 +1,5 @@
 import { ROSTER_FILTERS } from "@els/core/feedback/roster";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -12,8 +13,8 @@ import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/manage/PeopleSearch";
-import { TeachersOnly } from "@/scenes/feedback/manage/TeachersOnly";
 import { ExtensionSheet, extensionOf } from "./ExtensionSheet";
 import { RosterRow } from "./RosterRow";
 import { useRosterExport } from "./useRosterExport";
@@ -42,10 +43,9 @@ function Deadline({ assignment, onExtend }) {
   );
 }
 
-export function RosterScreen({ route, navigation }) {
-  const { courseId, itemId } = route.params;
+function Roster({ courseId, itemId }) {
+  const navigation = useNavigation();
   const { t, format } = useWording();
-  useWatching(courseId);
   const assignment = useFeedback("item", [courseId, itemId]).data;
   const roster = useFeedback("roster", [courseId, itemId]);
   const [filter, setFilter] = useState("all");
@@ -82,18 +82,20 @@ export function RosterScreen({ route, navigation }) {
 
   return (
     <Screen title={t("teaching.roster")} scroll={false} actions={actions}>
-      <TeachersOnly courseId={courseId}>
-        {() => (
-          <ColumnList
-            header={header}
-            data={search.found}
-            keyExtractor={(row) => row.userId}
-            renderItem={({ item }) => <RosterRow row={item} onOpen={review} onExtend={setExtending} />}
-            empty={<Loaded query={roster}>{nobody}</Loaded>}
-          />
-        )}
-      </TeachersOnly>
+      <ColumnList
+        header={header}
+        data={search.found}
+        keyExtractor={(row) => row.userId}
+        renderItem={({ item }) => <RosterRow row={item} onOpen={review} onExtend={setExtending} />}
+        empty={<Loaded query={roster}>{nobody}</Loaded>}
+      />
+
       {extending && assignment && <ExtensionSheet assignment={assignment} student={extending} onClose={() => setExtending(null)} />}
     </Screen>
   );
+}
+
+export function RosterScreen({ route }) {
+  useWatching(route.params.courseId);
+  return <CourseGate courseId={route.params.courseId}>{() => <Roster {...route.params} />}</CourseGate>;
 }
