@@ -107,6 +107,7 @@ test("a pasted lecture of 400,000 characters is offered as an import and arrives
   await expect(app.text("compose.offer.long")).toBeVisible();
   await app.button("compose.offer.accept").click();
   await expect(app.field("compose.body.transcript")).toHaveValue("");
+  await expect(app.button("compose.passage.removeNumber", { number: 1 })).toBeInViewport();
   expect(await app.row(/^Remove passage/).count()).toBeLessThan(40);
   await app.field("compose.preview.find").fill("12999");
   await expect(app.words("This is sentence number 12999.")).toBeVisible();

@@ -23,6 +23,7 @@ async function classWithWork(server) {
 
 async function reply(app, words) {
   await app.field("feedback.composer.reply").fill(words);
+  await expect(app.button("feedback.composer.send")).toBeEnabled();
   await app.page.keyboard.press("Control+Enter");
 }
 
@@ -101,7 +102,7 @@ test("a teacher renames the course, renews and closes its code, and manages 300 
   expect(await app.row(/^Remove Student/).count()).toBeLessThan(100);
 
   const first = await code.innerText();
-  expect(first.replace("-", "")).toBe(course.joinCode);
+  expect(first).toBe(course.joinCode);
   await app.button("teaching.code.renew").click();
   await app.confirm("teaching.code.renew");
   await expect(code).not.toHaveText(first);

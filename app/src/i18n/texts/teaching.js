@@ -110,7 +110,7 @@ export default {
     findPerson: "Namen suchen",
     nobodyFound: "Niemand hat diesen Namen",
     manage: "Kurs verwalten",
-    courseTitle: "Titel des Kurses",
+    courseTitle: "Kurstitel",
     rename: "Umbenennen",
     renamed: "Der Kurs wurde umbenannt.",
     code: {

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { Button } from "@/components/Button";
 import { ColumnList } from "@/components/ColumnList";
 import { HeaderAction } from "@/components/Header";
@@ -22,6 +22,7 @@ import { TextFields } from "./TextFields";
 import { useComposition } from "./useComposition";
 import { useFoundPassages } from "./useFoundPassages";
 import { useImport } from "./useImport";
+import { useReveal } from "./useReveal";
 import { useSending } from "./useSending";
 
 const NONE = [];
@@ -44,8 +45,12 @@ export function ComposeForm({ title, place, item, keys, draft }) {
   const composition = useComposition({ place, keys, item, draft });
   const posted = usePostedPassages(courseId, item);
   const passages = composition.passages ?? posted.passages;
-  const importer = useImport(composition, passages);
   const finder = useFoundPassages(passages ?? NONE);
+  const reveal = useReveal(list);
+  const importer = useImport(composition, passages, () => {
+    finder.setQuery("");
+    reveal.request();
+  });
 
   function onProblems({ passages: atFault }) {
     if (atFault?.index === undefined) list.current.scrollToOffset({ offset: 0 });
@@ -66,7 +71,14 @@ export function ComposeForm({ title, place, item, keys, draft }) {
       <TextFields kind={kind} composition={composition} importer={importer} sending={sending} now={now} hasPassages={passages?.length > 0} />
       {kind !== "assignment" && <ImportSection kind={kind} composition={composition} importer={importer} passages={passages} query={posted.query} />}
       {passages?.length > 0 && (
-        <PreviewTools passages={passages} finder={finder} problem={sending.problems.passages} onChange={composition.setPassages} />
+        <PreviewTools
+          key={reveal.key}
+          onLayout={reveal.onLayout}
+          passages={passages}
+          finder={finder}
+          problem={sending.problems.passages}
+          onChange={composition.setPassages}
+        />
       )}
     </>
   );
@@ -80,8 +92,10 @@ export function ComposeForm({ title, place, item, keys, draft }) {
     </>
   );
 
-  const remove = (passage) => composition.setPassages("removed", withoutPassage(passages, passage.id));
-  const correct = (change) => composition.setPassages("corrected", withCorrection(passages, correcting.id, change));
+  // Stable while the passages are, so that typing in the form draws no card again.
+  const { setPassages } = composition;
+  const remove = useCallback((passage) => setPassages("removed", withoutPassage(passages, passage.id)), [setPassages, passages]);
+  const correct = (change) => setPassages("corrected", withCorrection(passages, correcting.id, change));
   const actions = composition.touched && <HeaderAction iconOnly icon="trash-can-outline" label={t("compose.discard.action")} onPress={discard} />;
 
   return (

@@ -7,7 +7,7 @@ import { useFeedback, useUser, useWatching } from "@/hooks/useFeedback";
 import { useStored } from "@/hooks/useStored";
 import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { ComposeForm } from "./ComposeForm";
-import { draftKeysOf } from "./useComposition";
+import { draftKeysOf } from "./composition";
 
 function Compose({ courseId, kind, parentId, itemId }) {
   const { t } = useWording();

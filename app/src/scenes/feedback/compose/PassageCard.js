@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Fill, Row } from "@/components/Stack";
@@ -5,7 +6,7 @@ import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { Highlighted } from "@/scenes/feedback/items/Highlighted";
 
-export function PassageCard({ passage, number, terms, onCorrect, onRemove }) {
+export const PassageCard = memo(function PassageCard({ passage, number, terms, onCorrect, onRemove }) {
   const { t, format } = useWording();
   const place = passage.startMs === null ? t("compose.passage.number", { number }) : format.elapsed(passage.startMs);
 
@@ -23,4 +24,4 @@ export function PassageCard({ passage, number, terms, onCorrect, onRemove }) {
       <Highlighted text={passage.text} terms={terms.length ? terms : undefined} />
     </Card>
   );
-}
+});

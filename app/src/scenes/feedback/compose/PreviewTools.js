@@ -10,7 +10,7 @@ import { NameSheet } from "./NameSheet";
 import { useProblemText } from "./useProblemText";
 
 /** The head of the preview: what was imported, and the tools that work on all of it. */
-export function PreviewTools({ passages, finder, problem, onChange }) {
+export function PreviewTools({ passages, finder, problem, onChange, onLayout }) {
   const { t, format } = useWording();
   const textOf = useProblemText();
   const [renaming, setRenaming] = useState(false);
@@ -18,7 +18,7 @@ export function PreviewTools({ passages, finder, problem, onChange }) {
   const length = durationMs === null ? t("compose.preview.untimed") : format.duration(durationMs / 60_000);
 
   return (
-    <Stack gap={8}>
+    <Stack gap={8} onLayout={onLayout}>
       <Text variant="section">{t("compose.preview.heading")}</Text>
       <Text variant="strong">{`${t("compose.preview.passages", { count: passageCount })} · ${length}`}</Text>
       <Text variant="secondary">{t("compose.preview.advice")}</Text>
@@ -29,7 +29,7 @@ export function PreviewTools({ passages, finder, problem, onChange }) {
       </Row>
       <TextField
         label={t("compose.preview.find")}
-        inputMode="search"
+        returnKeyType="search"
         autoCorrect={false}
         value={finder.query}
         hint={finder.terms.length ? t("compose.preview.found", { count: finder.found.length }) : undefined}

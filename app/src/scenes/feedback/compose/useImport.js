@@ -10,7 +10,7 @@ import { withIds } from "./passageEdits";
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** `busy` and `failure.source` say where the text comes from: "file", or the field "pasted" or "body". A failure changes nothing. */
-export function useImport(composition, passages) {
+export function useImport(composition, passages, onImported) {
   const { t, format } = useWording();
   const [busy, setBusy] = useState(null);
   const [failure, setFailure] = useState(null);
@@ -28,6 +28,7 @@ export function useImport(composition, passages) {
       await afterPaint();
       const imported = withIds((await read()).passages, newId().slice(0, 8), passages);
       composition.setPassages("imported", imported, source === "file" ? undefined : source);
+      onImported();
       return true;
     } catch (error) {
       fail(source, error, name);

@@ -1,4 +1,3 @@
-import { formatJoinCode } from "@els/core/feedback/joinCode";
 import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -28,7 +27,7 @@ export function JoinCode({ course: { id, joinCode } }) {
       {joinCode ? (
         <>
           <Text selectable center variant="figure" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3, letterSpacing: 1 }}>
-            {formatJoinCode(joinCode)}
+            {joinCode}
           </Text>
           <Text variant="secondary">{t("teaching.code.use")}</Text>
           <Row wrap>

@@ -20,7 +20,7 @@ export function PeopleSearch({ search }) {
       hideLabel
       label={label}
       placeholder={label}
-      inputMode="search"
+      returnKeyType="search"
       autoCorrect={false}
       value={search.query}
       onChangeText={search.setQuery}
