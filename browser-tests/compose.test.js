@@ -157,3 +157,21 @@ test("a student submits a file, and is told that an edit after the deadline is l
   await app.button("common.save").click();
   await expect.poll(() => newest(course)).toMatchObject({ body: "With a note.", late: true, passageCount: 1, version: 1 });
 });
+
+test("an edit that the server refuses as too old keeps its text, and goes out as a new version", async ({ server, openApp }) => {
+  const course = await createClass(server, ["Demo Student 1"]);
+  const { id } = await course.post(course.teacher, { kind: "assignment", title: "Essay" });
+  await course.post(course.students[0], { kind: "submission", parentId: id, body: "First", passages: [{ id: "p", text: "Imported" }] });
+  const app = await enterCourse(await openApp({ takePart: false }), "Demo Student 1");
+  await choose(app, "feedback.menu.open", "common.edit");
+  await app.field("compose.body.submission").fill("Second");
+  await server.advanceClock(25 * 3_600_000);
+  await app.button("common.save").click();
+
+  await app.button("common.edit").click();
+  await expect(app.text("compose.editClosed")).toBeVisible();
+  await expect(app.field("compose.body.submission")).toHaveValue("Second");
+  await app.button("compose.submit").click();
+  await expect.poll(course.items).toMatchObject([{ body: "Second", version: 2, preview: "Imported" }, { body: "First" }, { id }]);
+  await expect(app.text("feedback.delivery.failed.edit")).toBeHidden();
+});

@@ -69,7 +69,6 @@ export default {
     extension: {
       forAll: "Extend for everyone",
       forName: "Extend for %{name}",
-      forOne: "Extend the deadline",
       forAllUntil: "Extended for everyone until %{when}",
       until: "Extended until %{when}",
       aboutAll: "The original deadline is %{when}. Work that arrives by the new one is on time, also what has arrived already.",
@@ -176,7 +175,6 @@ export default {
     extension: {
       forAll: "Für alle verlängern",
       forName: "Für %{name} verlängern",
-      forOne: "Frist verlängern",
       forAllUntil: "Für alle verlängert bis %{when}",
       until: "Verlängert bis %{when}",
       aboutAll: "Ursprüngliche Frist: %{when}. Was bis zur neuen Frist ankommt, ist pünktlich, auch bereits Abgegebenes.",

@@ -19,6 +19,7 @@ import { withCorrection, withoutPassage } from "./passageEdits";
 import { PreviewTools } from "./PreviewTools";
 import { SubmissionBrief } from "./SubmissionBrief";
 import { TextFields } from "./TextFields";
+import { DueLine } from "./TimeFields";
 import { useComposition } from "./useComposition";
 import { useFoundPassages } from "./useFoundPassages";
 import { useImport } from "./useImport";
@@ -88,6 +89,7 @@ export function ComposeForm({ title, place, item, keys, draft }) {
     <>
       {composition.unsaved && <Notice tone="error" text={t("compose.draftFailed")} />}
       {composition.lastStep && <UndoBar text={t(`compose.steps.${composition.lastStep.what}`)} onUndo={composition.undo} />}
+      {kind === "assignment" && <DueLine fields={composition.fields} />}
       <Button label={t(sendLabel)} busy={sending.busy} disabled={!sending.ready} onPress={sending.send} />
     </>
   );

@@ -8,6 +8,7 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useMoment } from "@/scenes/feedback/items/useMoment";
 
 function Fact({ icon, text }) {
   return (
@@ -20,7 +21,8 @@ function Fact({ icon, text }) {
 
 /** The task, who will see the answer, and what the deadline means for it. `edited` is the submission that is being changed, if any. */
 export function SubmissionBrief({ place: { courseId, parentId }, edited, now }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   const [showsTask, setShowsTask] = useState(false);
   const { item: assignment, versions = [] } = useFeedback("conversation", [courseId, parentId]).data ?? {};
   const dueAt = assignment?.effectiveDueAt;
@@ -30,7 +32,7 @@ export function SubmissionBrief({ place: { courseId, parentId }, edited, now }) 
     <>
       <Card>
         {assignment?.title ? <Text variant="cardTitle">{assignment.title}</Text> : null}
-        {dueAt ? <Fact icon="clock-outline" text={t("compose.brief.due", { when: format.dateTime(dueAt) })} /> : null}
+        {dueAt ? <Fact icon="clock-outline" text={t("compose.brief.due", { when: moment(dueAt) })} /> : null}
         <Fact icon="lock-outline" text={t("compose.brief.audience")} />
         {!edited && versions.length > 0 && <Fact icon="layers-outline" text={t("compose.brief.newVersion", { version: versions.length + 1 })} />}
         {showsTask && <Text selectable>{assignment?.body}</Text>}

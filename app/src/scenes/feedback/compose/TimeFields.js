@@ -3,13 +3,15 @@ import { DateTimeInput } from "@/components/DateTimeInput";
 import { Field } from "@/components/Field";
 import { Notice } from "@/components/Notice";
 import { RowGroup, SwitchRow } from "@/components/Rows";
+import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { daySpan, timeZoneName } from "@/entities/calendar";
+import { useMoment } from "@/scenes/feedback/items/useMoment";
 import { movedLecture } from "./formFields";
 
 export function DueFields({ fields: { hasDueAt, dueAt }, change, error, now }) {
-  const { t, format } = useWording();
-  const hint = t("compose.dueHint", { when: format.dateTime(dueAt), zone: timeZoneName() });
+  const { t } = useWording();
+  const hint = t("compose.dueHint", { zone: timeZoneName() });
   return (
     <>
       <RowGroup>
@@ -18,6 +20,17 @@ export function DueFields({ fields: { hasDueAt, dueAt }, change, error, now }) {
       {hasDueAt && <DateTimeField label={t("compose.due")} hint={hint} error={error} value={dueAt} onChange={(ms) => change({ dueAt: ms })} />}
       {hasDueAt && dueAt < now && <Notice tone="warning" text={t("compose.duePassed")} />}
     </>
+  );
+}
+
+/** For the footer: on a small phone the deadline lies below the fold, and must not be posted unseen. */
+export function DueLine({ fields: { hasDueAt, dueAt } }) {
+  const { t } = useWording();
+  const moment = useMoment();
+  return (
+    <Text center variant="secondary">
+      {hasDueAt ? t("teaching.due", { when: moment(dueAt) }) : t("teaching.noDeadline")}
+    </Text>
   );
 }
 

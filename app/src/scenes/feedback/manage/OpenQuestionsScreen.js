@@ -15,6 +15,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
 import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
+import { NotLoaded } from "@/scenes/feedback/courses/NotLoaded";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
 import { headlineOf } from "@/scenes/feedback/items/itemWords";
@@ -60,6 +61,7 @@ function OpenQuestions({ courseId }) {
   const { t } = useWording();
   const { feedback } = useServices();
   const questions = useFeedback("openQuestions", [courseId]);
+  const complete = useFeedback("thread", [courseId, { limit: 1 }]).data?.complete;
   const [answering, setAnswering] = useState(null);
   const [marked, setMarked] = useState(null);
   const [reopen] = useAction(() => feedback.setAnswered(courseId, marked.id, false).then(() => setMarked(null)), "errors");
@@ -71,7 +73,12 @@ function OpenQuestions({ courseId }) {
       {count > 0 && <Text color="onSurfaceVariant">{t("teaching.questions.count", { count })}</Text>}
     </>
   );
-  const none = () => <EmptyState icon="check-circle-outline" title={t("teaching.questions.none")} text={t("teaching.questions.noneText")} />;
+  const none = () =>
+    !complete ? (
+      <NotLoaded />
+    ) : (
+      <EmptyState icon="check-circle-outline" title={t("teaching.questions.none")} text={t("teaching.questions.noneText")} />
+    );
   const footer = answering ? (
     <Answer question={answering} onClose={() => setAnswering(null)} />
   ) : (

@@ -8,6 +8,7 @@ import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { aWeekAfter } from "@/scenes/feedback/compose/formFields";
+import { useMoment } from "@/scenes/feedback/items/useMoment";
 import { useSheetAction } from "@/scenes/feedback/manage/useSheetAction";
 
 /** The end of the extension granted to one student, or with a null id to all. */
@@ -15,21 +16,22 @@ export const extensionOf = (assignment, studentId) => assignment.extensions.find
 
 /** `student` is `{ userId, name }`, with a null id for everyone. */
 export function ExtensionSheet({ assignment, student: { userId: studentId, name }, onClose }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   const { feedback, clock } = useServices();
   const granted = extensionOf(assignment, studentId);
   const without = studentId ? effectiveDueAt(assignment, null) : assignment.dueAt;
   const [until, setUntil] = useState(() => (granted ? Date.parse(granted) : aWeekAfter(Math.max(Date.parse(without), clock.now()))));
-  const error = isLate(until, without) ? undefined : t("teaching.extension.tooEarly", { when: format.dateTime(without) });
+  const error = isLate(until, without) ? undefined : t("teaching.extension.tooEarly", { when: moment(without) });
 
   const saving = useSheetAction(onClose, async (dueAt) => {
     await feedback.setExtension(assignment.courseId, assignment.id, { studentId, dueAt });
-    return dueAt ? t("teaching.extension.granted", { when: format.dateTime(dueAt) }) : t("teaching.extension.takenBack");
+    return dueAt ? t("teaching.extension.granted", { when: moment(dueAt) }) : t("teaching.extension.takenBack");
   });
 
   return (
     <Sheet title={studentId ? t("teaching.extension.forName", { name }) : t("teaching.extension.forAll")} onClose={onClose}>
-      <Text>{t(studentId ? "teaching.extension.aboutOne" : "teaching.extension.aboutAll", { when: format.dateTime(without) })}</Text>
+      <Text>{t(studentId ? "teaching.extension.aboutOne" : "teaching.extension.aboutAll", { when: moment(without) })}</Text>
       <DateTimeField label={t("teaching.extension.newDeadline")} error={error} value={until} onChange={setUntil} />
       {saving.failure && <Notice tone="error" text={saving.failure} />}
       <Button

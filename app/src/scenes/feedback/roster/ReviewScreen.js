@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Platform } from "react-native";
-import { Button } from "@/components/Button";
+import { IconButton } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { HeaderAction } from "@/components/Header";
 import { Loaded } from "@/components/Loaded";
@@ -9,7 +9,7 @@ import { Notice } from "@/components/Notice";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { OptionChips } from "@/components/Options";
 import { Screen } from "@/components/Screen";
-import { Stack } from "@/components/Stack";
+import { Fill, Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
@@ -25,19 +25,16 @@ function Student({ row, assignment }) {
   const [extending, setExtending] = useState(false);
   return (
     <Stack gap={6}>
-      <Text variant="section">{row.name}</Text>
-      <Text variant="secondary">{[row.username, assignment?.title].filter(Boolean).join(" · ")}</Text>
+      <Row>
+        <Fill>
+          <Text variant="section">{row.name}</Text>
+          <Text variant="secondary">{[row.username, assignment?.title].filter(Boolean).join(" · ")}</Text>
+        </Fill>
+        {assignment?.dueAt && (
+          <IconButton icon="clock-plus-outline" label={t("teaching.extension.forName", { name: row.name })} onPress={() => setExtending(true)} />
+        )}
+      </Row>
       <StateTags row={row} />
-      {assignment?.dueAt && (
-        <Button
-          compact
-          kind="text"
-          icon="clock-plus-outline"
-          label={t("teaching.extension.forOne")}
-          style={{ paddingHorizontal: 0 }}
-          onPress={() => setExtending(true)}
-        />
-      )}
       {extending && <ExtensionSheet assignment={assignment} student={row} onClose={() => setExtending(false)} />}
     </Stack>
   );

@@ -5,6 +5,7 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useWording } from "@/context/AppearanceContext";
+import { useMoment } from "@/scenes/feedback/items/useMoment";
 import { GUTTER, RADIUS } from "@/theme/sizes";
 
 const STATES = {
@@ -14,25 +15,27 @@ const STATES = {
 };
 
 export function StateTags({ row }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   return (
     <Row wrap gap={4}>
       <Tag {...STATES[row.state]} label={t(`teaching.states.${row.state}`)} />
       {row.unanswered && <Tag tone="info" label={t("teaching.states.unanswered")} />}
       {row.versions > 1 && <Tag label={t("teaching.versions", { count: row.versions })} />}
-      {row.extended && <Tag tone="accent" label={t("teaching.extension.until", { when: format.dateTime(row.dueAt) })} />}
+      {row.extended && <Tag tone="accent" label={t("teaching.extension.until", { when: moment(row.dueAt) })} />}
       {!row.member && <Tag label={t("teaching.states.left")} />}
     </Row>
   );
 }
 
 export function RosterRow({ row, onOpen, onExtend }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   return (
     <Card gap={0} style={{ flexDirection: "row", alignItems: "center", padding: 0, paddingRight: 4, marginBottom: 6, borderRadius: RADIUS.group }}>
       <Touchable onPress={() => onOpen(row)} style={{ flex: 1, gap: 2, paddingVertical: 10, paddingLeft: GUTTER }}>
         <Text variant="strong">{row.name}</Text>
-        <Text variant="secondary">{row.submittedAt ? `${row.username} · ${format.dateTime(row.submittedAt)}` : row.username}</Text>
+        <Text variant="secondary">{row.submittedAt ? `${row.username} · ${moment(row.submittedAt)}` : row.username}</Text>
         <StateTags row={row} />
       </Touchable>
       {row.dueAt && (

@@ -8,12 +8,14 @@ import { EmptyState } from "@/components/EmptyState";
 import { HeaderAction } from "@/components/Header";
 import { Loaded } from "@/components/Loaded";
 import { Notice } from "@/components/Notice";
+import { OfflineNotice } from "@/components/OfflineNotice";
 import { OptionChips } from "@/components/Options";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useWatching } from "@/hooks/useFeedback";
 import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
+import { useMoment } from "@/scenes/feedback/items/useMoment";
 import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/manage/PeopleSearch";
 import { ExtensionSheet, extensionOf } from "./ExtensionSheet";
 import { RosterRow } from "./RosterRow";
@@ -22,13 +24,14 @@ import { useRosterExport } from "./useRosterExport";
 const EVERYONE = { userId: null };
 
 function Deadline({ assignment, onExtend }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   const extended = extensionOf(assignment, null);
   return (
     <Card gap={4}>
       <Text variant="cardTitle">{assignment.title}</Text>
-      <Text variant="secondary">{assignment.dueAt ? t("teaching.due", { when: format.dateTime(assignment.dueAt) }) : t("teaching.noDeadline")}</Text>
-      {extended && <Text variant="label">{t("teaching.extension.forAllUntil", { when: format.dateTime(extended) })}</Text>}
+      <Text variant="secondary">{assignment.dueAt ? t("teaching.due", { when: moment(assignment.dueAt) }) : t("teaching.noDeadline")}</Text>
+      {extended && <Text variant="label">{t("teaching.extension.forAllUntil", { when: moment(extended) })}</Text>}
       {assignment.dueAt && (
         <Button
           compact
@@ -45,7 +48,8 @@ function Deadline({ assignment, onExtend }) {
 
 function Roster({ courseId, itemId }) {
   const navigation = useNavigation();
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   const assignment = useFeedback("item", [courseId, itemId]).data;
   const roster = useFeedback("roster", [courseId, itemId]);
   const [filter, setFilter] = useState("all");
@@ -60,7 +64,8 @@ function Roster({ courseId, itemId }) {
 
   const header = (
     <>
-      {outdated && <Notice tone="warning" icon="cloud-off-outline" text={t("teaching.outdated", { when: format.dateTime(fetchedAt) })} />}
+      {outdated && <Notice tone="warning" icon="cloud-off-outline" text={t("teaching.outdated", { when: moment(fetchedAt) })} />}
+      {!outdated && <OfflineNotice text={t("teaching.needsServer")} />}
       {assignment && <Deadline assignment={assignment} onExtend={() => setExtending(EVERYONE)} />}
       {counts?.all > 0 && <OptionChips label={t("teaching.show")} options={filters} value={filter} onChange={setFilter} />}
       {counts?.all > 0 && <PeopleSearch search={search} />}
