@@ -1,7 +1,7 @@
 import { signInClient } from "../api/test/signInClient.js";
 import { TEXTS } from "../api/src/pages/texts.js";
 import { expect, test } from "./support/fixtures.js";
-import { inspect } from "./support/inspect.js";
+import { inspectPage } from "./support/inspect.js";
 
 const linkIn = (output) => output.match(/http\S+/)[0];
 const fill = async (page, values) => {
@@ -13,20 +13,20 @@ for (const language of ["en", "de"]) {
     const t = TEXTS[language];
     const open = (url) => page.goto(`${url}&ui_locales=${language}`);
     await open((await signInClient(server.url).begin({})).pageUrl);
-    await inspect({ page }, "sign-in");
+    await inspectPage(page, "sign-in");
 
     await page.getByRole("link", { name: t.toRegistration }).click();
     await page.getByRole("button", { name: t.registerButton }).click();
     await expect(page.getByLabel(t.code)).toBeFocused();
     await expect(page.getByLabel(t.code)).toHaveAccessibleDescription(`${t.codeHint} ${t.codeMissing}`);
-    await inspect({ page }, "register");
+    await inspectPage(page, "register");
 
     await open(linkIn(await server.operator("reset-password", "demo-student-1")));
-    await inspect({ page }, "reset");
+    await inspectPage(page, "reset");
     await fill(page, { [t.password]: "a test password" });
     await page.keyboard.press("Enter");
     await expect(page.getByRole("heading", { name: t.resetDone })).toBeVisible();
-    await inspect({ page }, "reset-done");
+    await inspectPage(page, "reset-done");
   });
 }
 

@@ -47,10 +47,8 @@ async function accessibilityFaults(page) {
  * Checks the screen in front, wide and light and then narrow and dark: axe-core, target sizes, overflow and missing texts.
  * With SCREENSHOTS set to a folder it also saves pictures there.
  */
-export async function inspect({ page, t, text }, name) {
+export async function inspectPage(page, name) {
   const folder = process.env.SCREENSHOTS;
-  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
-  await expect(text("common.loadFailed")).toHaveCount(0);
   const original = page.viewportSize();
   const language = await page.evaluate(() => document.documentElement.lang);
 
@@ -70,4 +68,11 @@ export async function inspect({ page, t, text }, name) {
   }
   await page.setViewportSize(original);
   await page.emulateMedia({ colorScheme: "light" });
+}
+
+/** The same for a screen of the app, once it has loaded. */
+export async function inspect({ page, t, text }, name) {
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+  await expect(text("common.loadFailed")).toHaveCount(0);
+  await inspectPage(page, name);
 }
