@@ -1,13 +1,13 @@
 import { visibilityChoices, visibilityOf } from "@els/core/feedback/audience";
 import { MAX_BODY_CHARS } from "@els/core/feedback/limits";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/Button";
 import { Fill, Row } from "@/components/Stack";
 import { TextField } from "@/components/TextField";
 import { useColors, useWording } from "@/context/AppearanceContext";
+import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
-import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
 import { useFeedback } from "@/hooks/useFeedback";
 import { GROWS_WITH_TEXT } from "@/platform/keyboard";
@@ -20,18 +20,21 @@ const ancestorsIn = (conversation) => conversation?.ancestors ?? [];
 
 function routeTo(courseId, parent, passage) {
   if (!parent) return ["CourseThread", { courseId }];
-  return passage ? ["Reader", { courseId, itemId: parent.id, passageId: passage.id }] : ["Item", { courseId, itemId: parent.id }];
+  return passage ? ["Passage", { courseId, itemId: parent.id, passageId: passage.id }] : ["Item", { courseId, itemId: parent.id }];
 }
 
 function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
   const { t } = useWording();
   const colors = useColors();
   const { feedback } = useServices();
+  const { notify } = usePrompts();
   const role = useCourseRole(courseId);
   const draft = useDraft(courseId, draftKey);
   const above = useFeedback("conversation", [courseId, parent?.id], { enabled: Boolean(parent), select: ancestorsIn }).data;
   // The choice outlasts a sent comment, so that a second one doesn't reveal a hidden name.
   const [chosen, setChosen] = useState();
+  // The text as of now, ahead of the next render; null until it changes.
+  const typed = useRef(null);
   const [started, setStarted] = useState(false);
   const maxHeight = useWindowDimensions().height / 4;
 
@@ -42,29 +45,30 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
 
   function change(changes) {
     const next = { body, visibility, route: routeTo(courseId, parent, passage), ...changes };
+    typed.current = next.body;
     setChosen(next.visibility);
     draft.save(next.body ? next : null);
   }
 
-  const [send] = useAction(async () => {
-    if (!ready) return;
-    const content = {
-      kind: "comment",
-      body: body.trim(),
-      visibility,
-      parentId: parent?.id,
-      passage: passage && { id: passage.id, text: passage.text },
-    };
+  // Not a `useAction`: a second comment may follow while the first is still being stored.
+  async function send() {
+    if (!ready || typed.current === "") return;
+    const quoted = passage && { id: passage.id, text: passage.text };
+    const content = { kind: "comment", body: body.trim(), visibility, parentId: parent?.id, passage: quoted };
     setChosen(visibility);
-    // Emptied before the write, so that the next words are not wiped with these.
+    typed.current = "";
     draft.forget();
-    const id = await feedback.post(courseId, content, { draftKeys: [draftKey] }).catch((error) => {
-      change({});
-      throw error;
-    });
-    onSent?.(id);
-  }, "errors");
+    try {
+      const id = await feedback.post(courseId, content, { draftKeys: [draftKey] });
+      onSent?.(id);
+    } catch (error) {
+      change({ body: [body, typed.current].filter(Boolean).join("\n") });
+      notify(t(`errors.${error.code}`, { defaultValue: t("common.actionFailed") }));
+    }
+  }
 
+  // Keeps a student from taking this field for the place to hand in.
+  const asks = role === "student" && parent?.kind === "assignment";
   const open = started || body !== "" || Boolean(parent);
   const label = t(parent?.kind === "comment" || parent?.kind === "submission" ? "feedback.composer.reply" : "feedback.composer.comment");
 
@@ -86,12 +90,12 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
             multiline
             autoFocus={autoFocus}
             label={label}
-            placeholder={label}
+            placeholder={asks ? t("feedback.composer.ask") : label}
             limit={MAX_BODY_CHARS}
             value={body}
             onChangeText={(text) => change({ body: text })}
             onFocus={() => setStarted(true)}
-            onKeyPress={onSendKeys(send)}
+            onKeyPress={(event) => onSendKeys(send)(event)}
             style={[GROWS_WITH_TEXT, { minHeight: CONTROL_HEIGHT, maxHeight }]}
           />
         </Fill>

@@ -1,4 +1,5 @@
 import { MAX_BODY_CHARS } from "@els/core/feedback/limits";
+import { createContext, useContext, useState } from "react";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
@@ -9,7 +10,7 @@ import { useDraft } from "@/hooks/useDraft";
 import { onSendKeys } from "./sendKeys";
 
 /** Closing it keeps the changed text as a draft, and only "Discard" drops that. */
-export function CommentEditor({ item, onClose }) {
+function CommentEditor({ item, onClose }) {
   const { t } = useWording();
   const { feedback } = useServices();
   const { courseId, id } = item;
@@ -43,5 +44,25 @@ export function CommentEditor({ item, onClose }) {
       <Button kind="outlined" label={t(draft.value ? "common.discard.confirm" : "common.cancel")} onPress={discard} />
       <Button label={t("common.save")} disabled={!valid} busy={saving} onPress={save} />
     </Sheet>
+  );
+}
+
+const HostContext = createContext(null);
+
+/** Returns `[edit(comment), editor]`. Render the editor; inside a host it stays null, since the host shows it. */
+export function useCommentEditor() {
+  const [item, setItem] = useState(null);
+  const editInHost = useContext(HostContext);
+  return [editInHost ?? setItem, item && <CommentEditor item={item} onClose={() => setItem(null)} />];
+}
+
+/** Goes around a virtualised list, where a card can be unmounted by new posts while its comment is being edited. */
+export function CommentEditorHost({ children }) {
+  const [edit, editor] = useCommentEditor();
+  return (
+    <HostContext value={edit}>
+      {children}
+      {editor}
+    </HostContext>
   );
 }

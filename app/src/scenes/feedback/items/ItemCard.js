@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -9,7 +9,7 @@ import { Touchable } from "@/components/Touchable";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { TARGET } from "@/theme/sizes";
 import { Byline } from "./Byline";
-import { CommentEditor } from "./CommentEditor";
+import { useCommentEditor } from "./CommentEditor";
 import { Refusal } from "./Delivery";
 import { Highlighted } from "./Highlighted";
 import { ItemMenu } from "./ItemMenu";
@@ -54,12 +54,13 @@ export const ItemCard = memo(function ItemCard({ item, preview, showParent = pre
   const navigation = useNavigation();
   const colors = useColors();
   const role = useCourseRole(item.courseId);
-  const [editing, setEditing] = useState(false);
+  const [editComment, editor] = useCommentEditor();
   const { courseId, id: itemId, kind, parentId } = item;
 
   const open = () => navigation.push("Item", { courseId, itemId });
-  const edit = () => (kind === "comment" ? setEditing(true) : navigation.push("Compose", { courseId, kind, itemId, ...(parentId && { parentId }) }));
+  const edit = () => (kind === "comment" ? editComment(item) : navigation.push("Compose", { courseId, kind, itemId, ...(parentId && { parentId }) }));
   const reply = role && (onReply ? () => onReply(item) : preview && open);
+  const read = preview && kind === "transcript" && item.passageCount > 0 && (() => navigation.push("Reader", { courseId, itemId }));
   const Body = preview ? Touchable : View;
   const quoted = showQuote && item.passage;
   const failed = item.delivery === "failed";
@@ -77,8 +78,8 @@ export const ItemCard = memo(function ItemCard({ item, preview, showParent = pre
           {failed ? <Refusal item={item} onEdit={edit} /> : null}
         </Stack>
       ) : null}
-      {item.deleted ? null : <Reactions item={item} role={role} onReply={!failed && reply} counted={!onReply} />}
-      {editing && <CommentEditor item={item} onClose={() => setEditing(false)} />}
+      {item.deleted ? null : <Reactions item={item} role={role} onReply={!failed && reply} onRead={read} counted={!onReply} />}
+      {editor}
     </Card>
   );
 });

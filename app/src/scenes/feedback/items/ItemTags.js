@@ -2,9 +2,20 @@ import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
+import { useFeedback } from "@/hooks/useFeedback";
 import { AUDIENCE_ICONS, momentOf } from "./itemWords";
+import { useCourseRole } from "./useCourseRole";
 
-function tagsOf(item, { t, format }, now) {
+// A student's copy of a course holds no submissions but their own.
+const OWN_WORK = { kinds: ["submission"], limit: 500 };
+
+function useSubmitted({ courseId, id, kind }) {
+  const enabled = useCourseRole(courseId) === "student" && kind === "assignment";
+  const select = ({ items }) => items.some((work) => work.parentId === id && work.unsent !== "create" && !work.deleted);
+  return useFeedback("thread", [courseId, OWN_WORK], { enabled, select, staleTime: Infinity }).data;
+}
+
+function tagsOf(item, submitted, { t, format }, now) {
   const tag = (key, icon, tone, values) => ({ label: t(`feedback.tags.${key}`, values), icon, tone });
   const dueAt = item.kind === "assignment" && (item.effectiveDueAt ?? item.dueAt);
   const extended = dueAt && Date.parse(dueAt) > Date.parse(item.dueAt);
@@ -12,6 +23,7 @@ function tagsOf(item, { t, format }, now) {
     item.pinned && tag("pinned", "pin-outline", "accent"),
     dueAt &&
       tag(extended ? "extended" : "due", "calendar-clock", Date.parse(dueAt) < now ? "neutral" : "info", { when: momentOf(dueAt, format, now) }),
+    submitted && tag("submitted", "check-circle-outline", "success"),
     item.lectureDate && tag("lecture", "calendar-outline", "neutral", { date: format.date(item.lectureDate) }),
     item.durationMs && { label: format.duration(item.durationMs / 60_000), icon: "timer-outline" },
     item.version > 1 && tag("version", "history", "neutral", { version: item.version }),
@@ -23,7 +35,7 @@ function tagsOf(item, { t, format }, now) {
 }
 
 export function ItemTags({ item }) {
-  const tags = tagsOf(item, useWording(), useServices().clock.now());
+  const tags = tagsOf(item, useSubmitted(item), useWording(), useServices().clock.now());
   if (!tags.length) return null;
   return (
     <Row wrap gap={6}>

@@ -22,7 +22,7 @@ export function Quote({ courseId, itemId, passage, terms, query }) {
     <Base {...(open && { onPress: open })} style={[look, { borderColor: colors.primary, backgroundColor: colors.elevation.level3 }]}>
       <Fill>
         <Text variant="label">{source}</Text>
-        {text ? <Highlighted variant="secondary" numberOfLines={3} text={text} terms={terms} /> : null}
+        {text ? <Highlighted variant="secondary" numberOfLines={terms ? 3 : 2} text={text} terms={terms} /> : null}
         {state === "current" ? null : <Text variant="caption">{t(`feedback.quote.${state}`)}</Text>}
       </Fill>
       {open ? <Icon name="chevron-right" /> : null}

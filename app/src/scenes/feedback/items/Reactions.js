@@ -22,11 +22,15 @@ function MeToo({ item, role }) {
 }
 
 /** The foot of a card: its replies, "me too" and the delivery. `counted` puts the number of replies on the button. */
-export function Reactions({ item, role, onReply, counted }) {
+export function Reactions({ item, role, onReply, onRead, counted }) {
   const { t } = useWording();
-  const label = counted && item.replyCount ? t("feedback.item.replies", { count: item.replyCount }) : t("feedback.item.reply");
+  const label =
+    counted && item.replyCount
+      ? t("feedback.item.replies", { count: item.replyCount })
+      : t(item.title ? "feedback.item.comment" : "feedback.item.reply");
   return (
     <Row wrap gap={4} style={{ paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>
+      {onRead ? <Button compact kind="text" icon="book-open-outline" label={t("feedback.item.readShort")} onPress={onRead} style={TIGHT} /> : null}
       {onReply ? <Button compact kind="text" icon="comment-outline" label={label} onPress={onReply} style={TIGHT} /> : null}
       <MeToo item={item} role={role} />
       <Fill />

@@ -1,4 +1,3 @@
-import { formatJoinCode } from "@els/core/feedback/joinCode";
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { Button } from "@/components/Button";
@@ -9,6 +8,7 @@ import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback, useOffline, useWatching } from "@/hooks/useFeedback";
+import { useKeyboardOpen } from "@/platform/keyboard";
 import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
@@ -27,7 +27,7 @@ const renderPinned = ({ item }) => (
 
 function EmptyThread({ course: { role, joinCode } }) {
   const { t } = useWording();
-  const text = [t(`courses.thread.emptyText.${role}`), joinCode && t("courses.thread.joinWith", { code: formatJoinCode(joinCode) })];
+  const text = [t(`courses.thread.emptyText.${role}`), joinCode && t("courses.thread.joinWith", { code: joinCode })];
   return <EmptyState icon="forum-outline" title={t("courses.thread.empty")} text={text.filter(Boolean).join("\n")} />;
 }
 
@@ -37,6 +37,7 @@ function Thread({ course }) {
   const list = useRef(null);
   const [filter, setFilter] = useState("all");
   const pinned = useFeedback("pinned", [course.id]).data ?? [];
+  const typing = useKeyboardOpen();
   const offline = useOffline();
   useWatching(course.id);
 
@@ -75,7 +76,9 @@ function Thread({ course }) {
       }
       footer={(filter === "all" || filter === "comment") && <CommentComposer courseId={course.id} onSent={() => list.current?.toNewest()} />}
     >
-      <ThreadBar course={course} pinned={pinned} hasUnsent={course.pendingCount + course.failedCount > 0} filter={filter} onFilter={setFilter} />
+      {typing ? null : (
+        <ThreadBar course={course} pinned={pinned} hasUnsent={course.pendingCount + course.failedCount > 0} filter={filter} onFilter={setFilter} />
+      )}
       {offline || hasFailed ? (
         <ListRow>
           <OfflineNotice />

@@ -24,8 +24,8 @@ function NewPost({ courseId }) {
   const entries = [entry("assignment", t("courses.newAssignment")), entry("transcript", t("courses.newTranscript"))];
   return (
     <View style={{ marginRight: 12 }}>
-      <Button compact icon="plus" label={t("courses.newShort")} aria-label={t("courses.new")} aria-haspopup="dialog" onPress={() => setOpen(true)} />
-      {open && <MenuSheet title={t("courses.new")} entries={entries} onClose={() => setOpen(false)} />}
+      <Button compact icon="plus" label={t("courses.new")} aria-haspopup="dialog" onPress={() => setOpen(true)} />
+      {open && <MenuSheet title={t("courses.newPost")} entries={entries} onClose={() => setOpen(false)} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from "react";
 import { useServices } from "@/context/ServicesContext";
 
-const GATHER_MS = 1000;
+const GATHER_MS = 300;
 
 /** Returns an `onViewableItemsChanged` that marks the thread read as far as it has been on screen. */
 export function useReadMark(courseId) {
