@@ -1,5 +1,6 @@
 import { cards, chooseAction, createCourseOn, enterCourse, openCard, setOffline, TEST_COURSE, writeComment } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
+import { inspect } from "./support/inspect.js";
 import { register, signIn } from "./support/signIn.js";
 
 async function postAssignment(teacher, title) {
@@ -184,6 +185,7 @@ test("refused posts keep their text, and can be retried, edited or discarded", a
   await app.back();
   await app.row(/Test course.*Demo Teacher.*3 failed/).click();
   await app.button("courses.unsent.failed", { count: 3 }).click();
+  await inspect(app, "unsent");
   const press = (words, key) =>
     cards(app, words)
       .getByRole("button", { name: app.t(key), exact: true })
@@ -211,6 +213,30 @@ test("work written in time and delivered late shows the teacher both times", asy
   await expect(cards(teacher, "From the basement")).toContainText(
     /Received late, Mon, 5 Mar 2040, 19:15.*Written Mon, 5 Mar 2040, 17:30.*Due .*18:00/s,
   );
+});
+
+test("a student sees their extension and what an edited submission said before, and resumes a draft", async ({ openApp, server }) => {
+  const course = await createCourseOn(server);
+  const [student] = course.students;
+  const assignment = await course.assign({ dueAt: "2040-03-05T09:00:00Z" });
+  await course.extend(assignment, student, "2040-03-07T09:00:00Z");
+  await course.edit(student, await course.submit(student, assignment, { body: "First thought" }), { body: "Second thought" });
+  const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE);
+  await openCard(app, "Extended to Wed, 7 Mar 2040, 10:00");
+  await app.button("feedback.work.showEarlier").click();
+  await expect(cards(app, "Second thought")).toContainText("First thought");
+
+  await app.button("feedback.work.resubmit").click();
+  await app.field("compose.body.submission").fill("Third thought");
+  await app.back();
+  await app.back();
+  await app.button("courses.menu").click();
+  await app.confirm("courses.unsent.title");
+  await app.button("courses.unsent.resume").click();
+  await expect(app.field("compose.body.submission")).toHaveValue("Third thought");
+  await app.button("compose.submit").click();
+  await app.radio("courses.thread.filters.submission").click();
+  await expect(cards(app, "Third thought")).toContainText("Version 2");
 });
 
 test("signing out warns of unsent work, which goes out when the account returns", async ({ openApp, server }) => {
