@@ -153,9 +153,12 @@ test("a student submits a file, and is told that an edit after the deadline is l
   await app.page.clock.setSystemTime(now + 2 * 3_600_000);
   await choose(app, "feedback.menu.open", "common.edit");
   await expect(app.text("compose.brief.editIsLate")).toBeVisible();
+  await app.button("common.save").click();
+  await choose(app, "feedback.menu.open", "common.edit");
+  expect(await newest(course)).toMatchObject({ late: false });
   await app.field("compose.body.submission").fill("With a note.");
   await app.button("common.save").click();
-  await expect.poll(() => newest(course)).toMatchObject({ body: "With a note.", late: true, passageCount: 1, version: 1 });
+  await expect.poll(() => newest(course)).toMatchObject({ body: "With a note.", late: true, passageCount: 1, version: 1, revision: 2 });
 });
 
 test("an edit that the server refuses as too old keeps its text, and goes out as a new version", async ({ server, openApp }) => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "@jest/globals";
-import { importTranscriptFile, importTranscriptText, TranscriptError } from "./importTranscript.js";
+import { importTranscriptFile, importTranscriptText, opensWithCaptions, TranscriptError } from "./importTranscript.js";
 import { MAX_FILE_BYTES, MAX_PASSAGES, MAX_TRANSCRIPT_CHARS } from "./limits.js";
 
 const clock = (seconds) => new Date(seconds * 1000).toISOString().slice(11, 23);
@@ -217,3 +217,10 @@ describe("refusals", () => {
     expect(refusalOf(vtt(cue(0, 2, "a"), cue(900, 902, "b"), cue(1, 3, "c"), cue(3, 5, "d")))).toEqual({ code: "timeRunsBack", line: 9 });
   });
 });
+
+test.each([
+  ["WEBVTT\n\n00:01.000 --> 00:02.000\nHello", true],
+  ["1\n00:00:01,000 --> 00:00:02,000\nHello", true],
+  ["We meet from 10:15 to 11:45.\nBring a pen.", false],
+  ["", false],
+])("opensWithCaptions(%j) is %s", (text, expected) => expect(opensWithCaptions(text)).toBe(expected));

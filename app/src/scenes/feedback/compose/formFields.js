@@ -36,6 +36,8 @@ export function contentOf(kind, { title, body, ...fields }, passages) {
   return { kind, title: title.trim(), body, passages, lectureDate: fields.lectureDate, startsAt: fields.hasStart ? iso(fields.startsAt) : null };
 }
 
+export const isSameText = (content, item) => JSON.stringify(content) === JSON.stringify(contentOf(item.kind, initialFields(item, 0)));
+
 /** The first problem of each field, as `{ reason, limit, index }`. `index` is that of the passage at fault. */
 export function problemsIn(schema, value) {
   const problems = {};

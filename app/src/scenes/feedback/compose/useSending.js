@@ -5,7 +5,7 @@ import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { contentOf, problemOfPassages, problemsOfFields } from "./formFields";
+import { contentOf, isSameText, problemOfPassages, problemsOfFields } from "./formFields";
 
 /**
  * Checks the form and queues it. `problems` stay empty until the first try. `passages` are those on screen, or undefined while the
@@ -38,7 +38,9 @@ export function useSending({ place: { courseId, kind, parentId }, item, keys, co
     if (Object.keys(problems).length) return onProblems(problems);
     if (!(await mayLeavePasted())) return;
     const options = { draftKeys: Object.values(keys) };
-    if (isEdit) await feedback.edit(courseId, item.id, content, options);
+    // An edit that changes nothing would still make a submission late.
+    if (isEdit && item.delivery !== "failed" && isSameText(content, item)) await composition.discard();
+    else if (isEdit) await feedback.edit(courseId, item.id, content, options);
     else await feedback.post(courseId, { ...content, parentId }, options);
     if (asNew && item.delivery === "failed") await feedback.discard(courseId, item.id).catch(() => {});
     leave();
