@@ -185,6 +185,7 @@ test("refused posts keep their text, and can be retried, edited or discarded", a
   await app.back();
   await app.row(/Test course.*Demo Teacher.*3 failed/).click();
   await app.button("courses.unsent.failed", { count: 3 }).click();
+  await expect(app.radio("courses.thread.filters.unsent")).toBeInViewport();
   await inspect(app, "unsent");
   const press = (words, key) =>
     cards(app, words)

@@ -7,7 +7,7 @@ import { Receipt } from "./Receipt";
 import { useCourseRole } from "./useCourseRole";
 
 /** An item's card with its whole text and what belongs to its kind: the ways to the reader and the roster, or a receipt. */
-export function FullItem({ item, onReply }) {
+export function FullItem({ item, ...card }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const role = useCourseRole(item.courseId);
@@ -17,7 +17,7 @@ export function FullItem({ item, onReply }) {
   const hasPassages = item.passageCount > 0;
 
   return (
-    <ItemCard item={item} onReply={onReply}>
+    <ItemCard item={item} {...card}>
       {!item.deleted && (isSubmission || hasRoster || hasPassages) && (
         <>
           {hasPassages && (

@@ -1,6 +1,6 @@
 import { refusalToToggle } from "@els/core/feedback/permissions";
 import { Button } from "@/components/Button";
-import { Fill, Row } from "@/components/Stack";
+import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
@@ -29,12 +29,13 @@ export function Reactions({ item, role, onReply, onRead, counted }) {
       ? t("feedback.item.replies", { count: item.replyCount })
       : t(item.title ? "feedback.item.comment" : "feedback.item.reply");
   return (
-    <Row wrap gap={4} style={{ paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>
+    <Row wrap gap={0} style={{ columnGap: 4, paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>
       {onRead ? <Button compact kind="text" icon="book-open-outline" label={t("feedback.item.readShort")} onPress={onRead} style={TIGHT} /> : null}
       {onReply ? <Button compact kind="text" icon="comment-outline" label={label} onPress={onReply} style={TIGHT} /> : null}
       <MeToo item={item} role={role} />
-      <Fill />
-      <DeliveryMark item={item} />
+      <Row style={{ marginLeft: "auto", paddingVertical: 4 }}>
+        <DeliveryMark item={item} />
+      </Row>
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
@@ -61,11 +61,23 @@ export function ThreadBar({ course, pinned, hasUnsent, filter, onFilter }) {
   const offered = (name, present) => (present || filter === name ? [name] : []);
   const filters = ["all", ...KINDS, ...offered("pinned", pinned.length), ...offered("unsent", hasUnsent)];
   const options = filters.map((value) => ({ value, label: t(`courses.thread.filters.${value}`) }));
+  const chips = useRef(null);
+
+  // These filters are also chosen from elsewhere, and then their chip may lie off the screen.
+  useEffect(() => {
+    if (filter === "all") chips.current.scrollTo({ x: 0 });
+    if (filter === "pinned" || filter === "unsent") chips.current.scrollToEnd();
+  }, [filter]);
 
   return (
     <View style={{ borderBottomWidth: 1, borderColor: colors.outlineVariant, backgroundColor: colors.surface }}>
       <Row style={COLUMN}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 8 }}>
+        <ScrollView
+          ref={chips}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 8 }}
+        >
           <OptionChips wrap={false} label={t("courses.thread.filter")} options={options} value={filter} onChange={onFilter} />
         </ScrollView>
         {course.role === "teacher" ? <NewPost courseId={course.id} /> : null}

@@ -10,6 +10,7 @@ import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useFeedback } from "@/hooks/useFeedback";
+import { FullItem } from "@/scenes/feedback/items/FullItem";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
 import { ListRow } from "./ListRow";
 
@@ -57,9 +58,7 @@ export function UnsentList({ course, onShowThread }) {
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingVertical: 4 }}>
       <ListRow>
-        {items.map((item) => (
-          <ItemCard key={item.id} item={item} preview={course.member} showParent />
-        ))}
+        {items.map((item) => (course.member ? <ItemCard key={item.id} preview item={item} /> : <FullItem key={item.id} showParent item={item} />))}
         {drafts
           .filter((draft) => !drafts.some((whole) => isPartOf(draft, whole)))
           .map((draft) => (
