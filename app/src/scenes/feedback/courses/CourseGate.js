@@ -12,7 +12,7 @@ export function CourseGate({ courseId, children }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const user = useUser();
-  const query = useFeedback("course", [courseId]);
+  const query = useFeedback("course", [courseId], { keepPrevious: true });
   if (user && query.data) return <Fragment key={user.id}>{children(query.data)}</Fragment>;
 
   const action = { label: t("courses.toList"), onPress: () => navigation.popToTop() };

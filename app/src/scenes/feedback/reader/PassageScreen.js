@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
@@ -6,6 +7,7 @@ import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
+import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Conversation } from "@/scenes/feedback/items/Conversation";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
@@ -66,12 +68,11 @@ function PassageView({ item, text, passageId, comments, canWrite, onReply }) {
   );
 }
 
-/** One passage with its comments. Params: `{ courseId, itemId, passageId }`. It isn't told how the user came here. */
-export function PassageScreen({ route, navigation }) {
+function LoadingPassage({ courseId, itemId, passageId, canWrite }) {
   const { t } = useWording();
-  const { courseId, itemId, passageId } = route.params;
+  const navigation = useNavigation();
   const queries = useText(courseId, itemId);
-  const { course, item, text, comments } = queries;
+  const { item, text, comments } = queries;
 
   if (!isReadable(queries)) return <Unreadable title={t("reader.passage.title")} queries={queries} />;
   return (
@@ -80,8 +81,13 @@ export function PassageScreen({ route, navigation }) {
       text={text.data}
       passageId={passageId}
       comments={comments.data.filter(({ passage }) => passage.id === passageId)}
-      canWrite={course.data.member}
+      canWrite={canWrite}
       onReply={({ id }) => navigation.push("Item", { courseId, itemId: id })}
     />
   );
+}
+
+/** One passage with its comments. Params: `{ courseId, itemId, passageId }`. It isn't told how the user came here. */
+export function PassageScreen({ route: { params } }) {
+  return <CourseGate courseId={params.courseId}>{({ member }) => <LoadingPassage canWrite={member} {...params} />}</CourseGate>;
 }

@@ -3,7 +3,7 @@ import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
 
-const isGone = ({ course, item, text }) => course.data === null || item.data === null || item.data?.deleted || text.data?.passages.length === 0;
+const isGone = ({ item, text }) => item.data === null || item.data?.deleted || text.data?.passages.length === 0;
 
 /** Whether all of useText's queries have arrived, and there is something to read. */
 export const isReadable = (queries) => Object.values(queries).every(({ data }) => data !== undefined) && !isGone(queries);

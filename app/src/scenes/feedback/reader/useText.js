@@ -7,7 +7,6 @@ const KEPT = { keepPrevious: true };
 export function useText(courseId, itemId) {
   useWatching(courseId);
   return {
-    course: useFeedback("course", [courseId], KEPT),
     item: useFeedback("item", [courseId, itemId], KEPT),
     text: useFeedback("passages", [courseId, itemId], KEPT),
     comments: useFeedback("passageComments", [courseId, itemId], KEPT),
