@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { cards, setOffline, writeComment } from "./support/course.js";
+import { cards, openCard, setOffline, writeComment } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import * as reader from "./support/reader.js";
+import { register } from "./support/signIn.js";
 import { createClass, enterCourse, openCourse } from "./support/teaching.js";
 
 const { expectAtTop, markedRow, openReader, passageRow, questionOn, reading, searchFor, strip, tapStrip, transcriptOf, unevenPassages } = reader;
@@ -68,7 +69,7 @@ test("the place is remembered, and a text that was opened can be read and asked 
   await expectAtTop(app, row);
   await row.getByRole("button").click();
   await writeComment(app, "Asked in the tunnel");
-  await expect(app.text("feedback.delivery.pending.create")).toBeVisible();
+  await expect(app.text("feedback.delivery.pending.create")).toBeInViewport();
   await app.back();
   await expectAtTop(app, row);
   await expect(row.getByRole("button")).toHaveAccessibleName(/^1 comment/);
@@ -105,4 +106,37 @@ test("without a recording, a student has neither a stress curve nor the strip of
   await openReader(app);
   await expect(strip(app)).toHaveAttribute("aria-valuetext", "0:00 of 1:39");
   await expect(app.words(/stress|got stuck/i)).toHaveCount(0);
+});
+
+test("a teacher comments on a passage of a submission, and only its student is told", async ({ server, openApp }) => {
+  const course = await createClass(server, ["Demo Student 1", "Demo Student 2"]);
+  const assignment = await course.post(course.teacher, { kind: "assignment", title: "Interview" });
+  await course.post(course.students[0], { kind: "submission", parentId: assignment.id, body: "My interview", passages: unevenPassages(3) });
+  const app = await enterCourse(await openApp({ takePart: false }));
+  await openCard(app, "My interview");
+  await app.button("feedback.item.read").click();
+  await expect(strip(app)).toBeVisible();
+  await expect(app.text("reader.stuck.title")).toHaveCount(0);
+  await app.button("reader.comment", { place: "0:20" }).click();
+  await writeComment(app, "A good question here", "feedback.composer.reply");
+
+  const newestFor = async (student) => (await course.items(student))[0];
+  await expect.poll(() => newestFor(course.students[0])).toMatchObject({ visibility: "teachers", passage: { id: "p1" } });
+  expect(await newestFor(course.students[1])).toMatchObject({ kind: "assignment" });
+});
+
+test.describe("outside the demo, where the web build has no ring", () => {
+  test.use({ demo: false });
+
+  test("even a lecture named like the demo's is only text", async ({ server, openApp }) => {
+    const course = await createClass(server);
+    const title = "Variance and standard error";
+    await course.post(course.teacher, transcriptOf(unevenPassages(5), { title, startsAt: "2027-01-04T09:15:00Z" }));
+    const app = await openApp();
+    await register(app, { code: course.joinCode, name: "Test Student", username: "test-student", password: "a long test passphrase" });
+    await openCourse(app);
+    await openReader(app, title);
+    await expect(passageRow(app, "Part 0.")).toBeVisible();
+    await expect(app.words(/stress/i)).toHaveCount(0);
+  });
 });

@@ -2,7 +2,7 @@ export default {
   en: {
     transcript: "Transcript",
     submission: "Submission",
-    text: "Text of the lecture",
+    text: "Full text",
     passages: { one: "1 passage", other: "%{count} passages" },
     numbered: "Passage %{number}",
     place: "Place in the text",
@@ -63,7 +63,7 @@ export default {
   de: {
     transcript: "Transkript",
     submission: "Abgabe",
-    text: "Text der Vorlesung",
+    text: "Vollständiger Text",
     passages: { one: "1 Passage", other: "%{count} Passagen" },
     numbered: "Passage %{number}",
     place: "Stelle im Text",

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { IconButton } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Icon } from "@/components/Icon";
@@ -18,6 +18,7 @@ import { Replies } from "./Conversation";
 import { FullItem } from "./FullItem";
 import { headlineOf, KIND_ICONS } from "./itemWords";
 import { OtherVersions, OwnWork } from "./OwnWork";
+import { useShowSent } from "./useShowSent";
 
 function ParentLink({ parent }) {
   const { t } = useWording();
@@ -47,28 +48,20 @@ function ReplyingTo({ item, onCancel }) {
 
 function ItemView({ course, conversation: { item, ancestors, replies, versions } }) {
   const { t } = useWording();
-  const scroller = useRef(null);
+  const [scrollRef, onSent] = useShowSent(replies);
   // Held as it was: if it is deleted meanwhile, a half-written private reply must not move to a wider audience.
   const [target, setTarget] = useState(null);
-  const [sentId, setSentId] = useState(null);
   const takesComments = Boolean(item.title);
-
-  const sentIsLast = sentId !== null && replies[replies.length - 1]?.id === sentId;
-  useEffect(() => {
-    if (!sentIsLast) return;
-    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frame);
-  }, [sentIsLast, sentId]);
 
   const footer = course.member && (target || !item.deleted) && (
     <>
       {target ? <ReplyingTo item={target} onCancel={() => setTarget(null)} /> : null}
-      <CommentComposer courseId={course.id} parent={target ?? item} autoFocus={Boolean(target)} onSent={setSentId} />
+      <CommentComposer courseId={course.id} parent={target ?? item} autoFocus={Boolean(target)} onSent={onSent} />
     </>
   );
 
   return (
-    <Screen title={t(`feedback.kinds.${item.kind}`)} footer={footer} scrollRef={scroller}>
+    <Screen title={t(`feedback.kinds.${item.kind}`)} footer={footer} scrollRef={scrollRef}>
       <OfflineNotice />
       {ancestors.length ? <ParentLink parent={ancestors[0]} /> : null}
       <FullItem item={item} />

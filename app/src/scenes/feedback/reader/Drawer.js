@@ -14,8 +14,8 @@ export function Drawer({ title, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={{ flex: 1, backgroundColor: colors.backdrop }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flexGrow: 1, minHeight: insets.top + 32 }} />
-        <View style={[styles.panel, { backgroundColor: colors.background }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flexGrow: 1, minHeight: insets.top + 56 }} />
+        <View style={[styles.panel, { borderColor: colors.outlineVariant, backgroundColor: colors.background }]}>
           <Row spread style={styles.head}>
             <Text variant="section">{title}</Text>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -30,7 +30,7 @@ export function Drawer({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { ...COLUMN, flexShrink: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  panel: { ...COLUMN, flexShrink: 1, borderWidth: 1, borderBottomWidth: 0, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   head: { paddingVertical: 8, paddingLeft: GUTTER, paddingRight: 4 },
   content: { gap: GUTTER, paddingHorizontal: GUTTER },
 });

@@ -72,7 +72,8 @@ function List({ passages, firstAnchor, lastSeenRef, jump, header, onPlace, line,
       extraData={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      recycleItems
+      // A recycled row would carry its focus and selection over to other words.
+      recycleItems={false}
       estimatedItemSize={200}
       drawDistance={500}
       initialScrollIndex={initialScroll}

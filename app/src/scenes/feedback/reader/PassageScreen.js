@@ -11,6 +11,7 @@ import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Conversation } from "@/scenes/feedback/items/Conversation";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
+import { useShowSent } from "@/scenes/feedback/items/useShowSent";
 import { GUTTER } from "@/theme/sizes";
 import { sourceOf } from "./placeName";
 import { isReadable, Unreadable } from "./Unreadable";
@@ -34,15 +35,16 @@ function PassageView({ item, text, passageId, comments, canWrite, onReply }) {
   const wording = useWording();
   const { t } = wording;
   const colors = useColors();
+  const [scrollRef, onSent] = useShowSent(comments);
   // Held as it was on opening: an edit that arrives meanwhile must not change the words that a comment is being written on.
   const [index] = useState(text.passages.findIndex(({ id }) => id === passageId));
   const [passage] = useState(text.passages[index]);
   // A draft on a removed passage can still be sent. The server keeps no quote for it.
   const quoted = passage ?? (text.outdated ? null : { id: passageId, text: "…" });
-  const composer = canWrite && quoted ? <CommentComposer courseId={item.courseId} parent={item} passage={quoted} /> : null;
+  const composer = canWrite && quoted ? <CommentComposer courseId={item.courseId} parent={item} passage={quoted} onSent={onSent} /> : null;
 
   return (
-    <Screen title={t("reader.passage.title")} footer={composer}>
+    <Screen title={t("reader.passage.title")} footer={composer} scrollRef={scrollRef}>
       <OfflineNotice />
       {passage ? (
         <Card gap={4} style={{ backgroundColor: colors.elevation.level4 }}>
