@@ -1,6 +1,7 @@
 import { importFile } from "./support/compose.js";
+import { createCourseOn, enterCourse, TEST_COURSE } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
-import { choose, createClass, enterCourse, openCourse } from "./support/teaching.js";
+import { choose } from "./support/teaching.js";
 
 const file = (name, content) => ({ name, buffer: Buffer.from(content) });
 const clockOf = (seconds) => new Date(seconds * 1000).toISOString().slice(11, 23);
@@ -12,11 +13,12 @@ const LECTURE = captions([
   ["Student Beta", "Sorry, I was at the doctor's."],
   ["Demo Teacher", "Thank you, Student Alpha. The Alphabet has &lt;b&gt;nothing&lt;/b&gt; to do with it."],
 ]);
-const newest = async (course) => (await course.items())[0];
+const newest = async (course) => (await course.thread(course.teacher)).at(-1);
+const newestPassages = async (course) => (await course.data(course.teacher, "getPassages", { item: await newest(course) })).passages;
 
 test("a transcript is imported, cleaned, kept over a restart and posted; an edit keeps its ids", async ({ server, openApp }) => {
-  const course = await createClass(server);
-  const app = await enterCourse(await openApp({ takePart: false }));
+  const course = await createCourseOn(server);
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE);
   await choose(app, "courses.new", "courses.newTranscript");
   await app.button("compose.post").click();
   await expect(app.text("compose.problems.required")).toBeVisible();
@@ -45,13 +47,13 @@ test("a transcript is imported, cleaned, kept over a restart and posted; an edit
   await choose(app, "courses.new", "courses.newTranscript");
   await expect(app.field("compose.title")).toHaveValue("Week 3");
   await app.page.reload();
-  await openCourse(app);
+  await app.row(TEST_COURSE).click();
   await choose(app, "courses.new", "courses.newTranscript");
   await expect(app.words("<b>nothing</b>")).toBeVisible();
   await app.button("compose.post").click();
 
   await expect.poll(() => newest(course)).toMatchObject({ title: "Week 3", lectureDate: "2026-10-26", startsAt: "2026-10-26T13:15:00.000Z" });
-  const posted = await course.passages(await newest(course));
+  const posted = await newestPassages(course);
   expect(posted.map(({ startMs, speaker, text }) => [startMs, speaker, text])).toEqual([
     [0, "Demo Teacher", "Today: the standard error. A student, you had a question?"],
     [30_000, "A student", "Why do we divide by n minus one?"],
@@ -61,14 +63,14 @@ test("a transcript is imported, cleaned, kept over a restart and posted; an edit
   await choose(app, "feedback.menu.open", "common.edit");
   await app.button("compose.passage.removeNumber", { number: 1 }).click();
   await app.button("common.save").click();
-  await expect.poll(async () => course.passages(await newest(course))).toEqual(posted.slice(1));
+  await expect.poll(() => newestPassages(course)).toEqual(posted.slice(1));
   await choose(app, "courses.new", "courses.newTranscript");
   await expect(app.field("compose.title")).toHaveValue("");
 });
 
 test("each bad file names its cause, and the draft stays", async ({ server, openApp }) => {
-  await createClass(server);
-  const app = await enterCourse(await openApp({ takePart: false }));
+  await createCourseOn(server);
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE);
   await choose(app, "courses.new", "courses.newTranscript");
   await app.field("compose.title").fill("Week 3");
   await importFile(app, file("good.vtt", LECTURE));
@@ -92,8 +94,8 @@ test("each bad file names its cause, and the draft stays", async ({ server, open
 });
 
 test("a pasted lecture of 400,000 characters is offered as an import and arrives whole", async ({ server, openApp }) => {
-  const course = await createClass(server);
-  const app = await enterCourse(await openApp({ takePart: false }));
+  const course = await createCourseOn(server);
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE);
   const text = Array.from({ length: 13_000 }, (_, index) => `This is sentence number ${index}.`).join(" ");
   await choose(app, "courses.new", "courses.newTranscript");
   await app.field("compose.title").fill("Long");
@@ -113,12 +115,12 @@ test("a pasted lecture of 400,000 characters is offered as an import and arrives
   await expect(app.words("This is sentence number 12999.")).toBeVisible();
   await app.button("compose.post").click();
   await expect.poll(() => newest(course)).toMatchObject({ title: "Long" });
-  expect((await course.passages(await newest(course))).map((passage) => passage.text).join(" ")).toBe(text);
+  expect((await newestPassages(course)).map((passage) => passage.text).join(" ")).toBe(text);
 });
 
 test("an assignment is written with the keyboard, and edited while it is pending", async ({ server, openApp }) => {
-  const course = await createClass(server);
-  const app = await enterCourse(await openApp({ takePart: false, width: 1280 }));
+  const course = await createCourseOn(server);
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { width: 1280 });
   await choose(app, "courses.new", "courses.newAssignment");
   await app.page.getByLabel(app.t("common.dateOf", { label: app.t("compose.due") })).fill("2040-07-01");
   await app.page.context().setOffline(true);
@@ -133,14 +135,14 @@ test("an assignment is written with the keyboard, and edited while it is pending
   await app.field("compose.title").fill("Sheet 2");
   await app.button("common.save").click();
   await app.page.context().setOffline(false);
-  await expect.poll(course.items).toMatchObject([{ title: "Sheet 2", body: "Prove it.", dueAt: "2040-07-01T21:59:00.000Z" }]);
+  await expect.poll(() => course.thread(course.teacher)).toMatchObject([{ title: "Sheet 2", body: "Prove it.", dueAt: "2040-07-01T21:59:00.000Z" }]);
 });
 
 test("a student submits a file, and is told that an edit after the deadline is late", async ({ server, openApp }) => {
-  const course = await createClass(server, ["Demo Student 1"]);
+  const course = await createCourseOn(server, ["Demo Student 1"]);
   const now = Date.now();
   await course.post(course.teacher, { kind: "assignment", title: "Interview", dueAt: new Date(now + 3_600_000).toISOString() });
-  const app = await enterCourse(await openApp({ takePart: false, now }), "Demo Student 1");
+  const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE, { now });
   await app.row("Interview").click();
   await app.button("feedback.work.submit").click();
   await expect(app.text("compose.brief.audience")).toBeVisible();
@@ -162,10 +164,10 @@ test("a student submits a file, and is told that an edit after the deadline is l
 });
 
 test("an edit that the server refuses as too old keeps its text, and goes out as a new version", async ({ server, openApp }) => {
-  const course = await createClass(server, ["Demo Student 1"]);
+  const course = await createCourseOn(server, ["Demo Student 1"]);
   const { id } = await course.post(course.teacher, { kind: "assignment", title: "Essay" });
   await course.post(course.students[0], { kind: "submission", parentId: id, body: "First", passages: [{ id: "p", text: "Imported" }] });
-  const app = await enterCourse(await openApp({ takePart: false }), "Demo Student 1");
+  const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE);
   await choose(app, "feedback.menu.open", "common.edit");
   await app.field("compose.body.submission").fill("Second");
   await server.advanceClock(25 * 3_600_000);
@@ -175,6 +177,8 @@ test("an edit that the server refuses as too old keeps its text, and goes out as
   await expect(app.text("compose.editClosed")).toBeVisible();
   await expect(app.field("compose.body.submission")).toHaveValue("Second");
   await app.button("compose.submit").click();
-  await expect.poll(course.items).toMatchObject([{ body: "Second", version: 2, preview: "Imported" }, { body: "First" }, { id }]);
+  await expect
+    .poll(() => course.thread(course.teacher))
+    .toMatchObject([{ id }, { body: "First" }, { body: "Second", version: 2, preview: "Imported" }]);
   await expect(app.text("feedback.delivery.failed.edit")).toBeHidden();
 });

@@ -1,22 +1,23 @@
 import { fileURLToPath } from "node:url";
 import { importFile } from "./support/compose.js";
+import { createCourseOn, enterCourse, TEST_COURSE } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
-import { choose, createClass, enterCourse, openRoster } from "./support/teaching.js";
+import { addColleague, choose, openRoster } from "./support/teaching.js";
 
 const LECTURE = fileURLToPath(new URL("../api/src/demo/lecture.vtt", import.meta.url));
 const LONG_NAME = "Student With-A-Double-Barrelled Name That Is Long";
 
 async function livedInClass(server) {
-  const course = await createClass(server, ["Demo Student 1", "Demo Student 2", LONG_NAME]);
+  const course = await createCourseOn(server, ["Demo Student 1", "Demo Student 2", LONG_NAME]);
   const [first, , third] = course.students;
   const dueAt = new Date(Date.now() - 3_600_000).toISOString();
   const { id } = await course.post(course.teacher, { kind: "assignment", title: "Sheet 1", body: "Derive the standard error.", dueAt });
   for (const student of [first, first, third])
     await course.post(student, { kind: "submission", parentId: id, body: "It shrinks with the root of n." });
-  await course.call(course.teacher, "PUT", `/items/${id}/extension`, { studentId: third.id, dueAt: "2040-01-01T12:00:00Z" });
+  await course.extend({ id }, third, "2040-01-01T12:00:00Z");
   await course.post(third, { kind: "comment", body: "Why n minus one?", visibility: "anonymous" });
-  await course.account("teacher", "Second Teacher");
+  await addColleague(server);
 }
 
 async function inspectDialog(app, name) {
@@ -28,7 +29,7 @@ async function inspectDialog(app, name) {
 for (const language of ["en", "de"]) {
   test(`Compose is accessible in ${language}`, async ({ server, openApp }) => {
     await livedInClass(server);
-    const app = await enterCourse(await openApp({ language, takePart: false }));
+    const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { language });
     await choose(app, "courses.new", "courses.newAssignment");
     await app.button("compose.post").click();
     await inspect(app, "assignment");
@@ -48,7 +49,7 @@ for (const language of ["en", "de"]) {
     await app.row("Demo Student 2").click();
     await inspectDialog(app, "name");
 
-    const student = await enterCourse(await openApp({ language, takePart: false }), "Demo Student 2");
+    const student = await enterCourse(openApp, "Demo Student 2", TEST_COURSE, { language });
     await student.row("Derive the standard error.").click();
     await student.button("feedback.work.submit").click();
     await expect(student.text("compose.brief.isLate")).toBeVisible();
@@ -57,7 +58,7 @@ for (const language of ["en", "de"]) {
 
   test(`the teacher's tools are accessible in ${language}`, async ({ server, openApp }) => {
     await livedInClass(server);
-    const app = await enterCourse(await openApp({ language, takePart: false }));
+    const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { language });
     await choose(app, "courses.menu", "courses.manage");
     await inspect(app, "manage");
     await app.button("teaching.members.addTeacher").click();

@@ -6,8 +6,8 @@ import { signIn } from "./signIn.js";
 export const DEMO_COURSE = "Introduction to Statistics (demo)";
 export const TEST_COURSE = "Test course";
 
-/** On a demo server: the API tests' course and its shorthands, with Demo Teacher and Demo Student 1 and 2 as its members. */
-export function createCourseOn(server) {
+/** On a demo server: the API tests' course and its shorthands, taught by Demo Teacher. Demo Student 1 to 8 can sign in. */
+export function createCourseOn(server, studentNames = ["Demo Student 1", "Demo Student 2"]) {
   async function data(user, name, { params, query, body } = {}) {
     const response = await fetch(server.url + pathOf(routes[name], { params, query }), {
       method: routes[name].method,
@@ -22,7 +22,7 @@ export function createCourseOn(server) {
     const name = role === "teacher" ? "Demo Teacher" : asked;
     return server.createUser({ role, name, username: name.toLowerCase().replaceAll(" ", "-") });
   }
-  return createTestCourse({ data, createUser }, ["Demo Student 1", "Demo Student 2"]);
+  return createTestCourse({ data, createUser }, studentNames);
 }
 
 /** Opens the app, signs in by a demo button and opens a course's thread. */
