@@ -1,9 +1,10 @@
 import { importFile } from "./support/compose.js";
-import { cards, setOffline, writeComment } from "./support/course.js";
+import { cards, createCourseOn, enterCourse, setOffline, TEST_COURSE, writeComment } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import { expectAtTop, markedRow, openReader, tapStrip } from "./support/reader.js";
 import { loadExampleWeek } from "./support/ring.js";
-import { choose, createClass, enterCourse, openCourse } from "./support/teaching.js";
+import { signIn } from "./support/signIn.js";
+import { choose, openCourse } from "./support/teaching.js";
 
 const NOW = "2027-01-12T12:00:00Z";
 test.use({ serverNow: NOW });
@@ -16,8 +17,8 @@ const cues = Array.from({ length: 90 }, (_, minute) => {
 const FILE = { name: "lecture.vtt", buffer: Buffer.from(["WEBVTT", ...cues].join("\n\n")) };
 
 test("a student in Tokyo asks at one of their peaks, and the teacher in New York finds it on the strip", async ({ server, openApp }) => {
-  const course = await createClass(server, ["Demo Student 1"]);
-  const teacher = await enterCourse(await openApp({ takePart: false, timezoneId: "America/New_York", now: NOW, width: 1280 }));
+  const course = await createCourseOn(server, ["Demo Student 1"]);
+  const teacher = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { timezoneId: "America/New_York", now: NOW, width: 1280 });
   await choose(teacher, "courses.new", "courses.newTranscript");
   await setOffline(teacher, true);
   await teacher.field("compose.title").fill("Week 3");
@@ -29,13 +30,14 @@ test("a student in Tokyo asks at one of their peaks, and the teacher in New York
   await expect(teacher.words("This is minute 0.")).toBeVisible();
   await teacher.button("compose.post").click();
   await expect(teacher.text("feedback.delivery.pending.create")).toBeVisible();
-  expect(await course.items()).toEqual([]);
+  expect(await course.thread(course.teacher)).toEqual([]);
   await setOffline(teacher, false);
   await expect(teacher.text("feedback.delivery.sent")).toBeVisible();
 
   const student = await openApp({ timezoneId: "Asia/Tokyo", now: NOW });
   await loadExampleWeek(student);
-  await enterCourse(student, "Demo Student 1");
+  await signIn(student, "Demo Student 1");
+  await openCourse(student);
   const requests = [];
   student.page.context().on("request", (request) => requests.push(request));
   await openReader(student);

@@ -1,17 +1,16 @@
-import { randomUUID } from "node:crypto";
-import { cards, openCard, setOffline, writeComment } from "./support/course.js";
+import { cards, createCourseOn, enterCourse, openCard, setOffline, TEST_COURSE, writeComment } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import * as reader from "./support/reader.js";
 import { register } from "./support/signIn.js";
-import { createClass, enterCourse, openCourse } from "./support/teaching.js";
+import { openCourse } from "./support/teaching.js";
 
 const { expectAtTop, markedRow, openReader, passageRow, questionOn, reading, searchFor, strip, tapStrip, transcriptOf, unevenPassages } = reader;
 
 async function classWith(server, passages) {
-  const course = await createClass(server, ["Demo Student 1", "Demo Student 2"]);
+  const course = await createCourseOn(server, ["Demo Student 1", "Demo Student 2"]);
   return { course, item: await course.post(course.teacher, transcriptOf(passages)) };
 }
-const asStudent = async (openApp) => enterCourse(await openApp({ takePart: false, width: 320, height: 568 }), "Demo Student 1");
+const asStudent = (openApp) => enterCourse(openApp, "Demo Student 1", TEST_COURSE, { width: 320, height: 568 });
 
 test("in a text at the size limit, search and the strip land exactly, and few rows are drawn", async ({ server, openApp }) => {
   const passages = unevenPassages(920);
@@ -74,7 +73,9 @@ test("the place is remembered, and a text that was opened can be read and asked 
   await expectAtTop(app, row);
   await expect(row.getByRole("button")).toHaveAccessibleName(/^1 comment/);
   await setOffline(app, false);
-  await expect.poll(async () => (await course.items())[0]).toMatchObject({ body: "Asked in the tunnel", passage: { id: `p${index}` } });
+  await expect
+    .poll(async () => (await course.thread(course.teacher)).at(-1))
+    .toMatchObject({ body: "Asked in the tunnel", passage: { id: `p${index}` } });
 });
 
 test("an edit never moves a comment, and a quote and the strip lead to its passage without times", async ({ server, openApp }) => {
@@ -82,9 +83,9 @@ test("an edit never moves a comment, and a quote and the strip lead to its passa
   const { course, item } = await classWith(server, passages);
   for (const index of [10, 40, 41]) await course.post(course.students[1], questionOn(item, passages[index], `About part ${index}`));
   const edited = passages.slice(11).map((passage) => (passage.id === "p41" ? { ...passage, text: "Corrected words." } : passage));
-  await course.call(course.teacher, "PUT", `/items/${item.id}`, { editId: randomUUID(), ...transcriptOf(edited) });
+  await course.edit(course.teacher, item, transcriptOf(edited));
 
-  const app = await enterCourse(await openApp({ takePart: false }));
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE);
   await expect(cards(app, "About part 10")).toContainText(app.t("feedback.quote.removed"));
   await app.row("Part 40.").click();
   await expect(markedRow(app)).toContainText("Part 40.");
@@ -100,7 +101,7 @@ test("an edit never moves a comment, and a quote and the strip lead to its passa
 });
 
 test("without a recording, a student has neither a stress curve nor the strip of questions", async ({ server, openApp }) => {
-  const course = await createClass(server, ["Demo Student 1"]);
+  const course = await createCourseOn(server, ["Demo Student 1"]);
   await course.post(course.teacher, transcriptOf(unevenPassages(5), { startsAt: "2027-01-04T09:15:00Z" }));
   const app = await asStudent(openApp);
   await openReader(app);
@@ -109,10 +110,10 @@ test("without a recording, a student has neither a stress curve nor the strip of
 });
 
 test("a teacher comments on a passage of a submission, and only its student is told", async ({ server, openApp }) => {
-  const course = await createClass(server, ["Demo Student 1", "Demo Student 2"]);
+  const course = await createCourseOn(server, ["Demo Student 1", "Demo Student 2"]);
   const assignment = await course.post(course.teacher, { kind: "assignment", title: "Interview" });
   await course.post(course.students[0], { kind: "submission", parentId: assignment.id, body: "My interview", passages: unevenPassages(3) });
-  const app = await enterCourse(await openApp({ takePart: false }));
+  const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE);
   await openCard(app, "My interview");
   await app.button("feedback.item.read").click();
   await expect(strip(app)).toBeVisible();
@@ -120,7 +121,7 @@ test("a teacher comments on a passage of a submission, and only its student is t
   await app.button("reader.comment", { place: "0:20" }).click();
   await writeComment(app, "A good question here", "feedback.composer.reply");
 
-  const newestFor = async (student) => (await course.items(student))[0];
+  const newestFor = async (student) => (await course.thread(student)).at(-1);
   await expect.poll(() => newestFor(course.students[0])).toMatchObject({ visibility: "teachers", passage: { id: "p1" } });
   expect(await newestFor(course.students[1])).toMatchObject({ kind: "assignment" });
 });
@@ -129,7 +130,7 @@ test.describe("outside the demo, where the web build has no ring", () => {
   test.use({ demo: false });
 
   test("even a lecture named like the demo's is only text", async ({ server, openApp }) => {
-    const course = await createClass(server);
+    const course = await createCourseOn(server, []);
     const title = "Variance and standard error";
     await course.post(course.teacher, transcriptOf(unevenPassages(5), { title, startsAt: "2027-01-04T09:15:00Z" }));
     const app = await openApp();
