@@ -13,6 +13,7 @@ import { systemClock as clock } from "@/services/clock";
 import { openFeedback } from "@/services/feedback/openFeedback";
 import { createRecording } from "@/services/recorder/createRecording";
 import { createSettings } from "@/services/settings";
+import { createSync } from "@/services/sync/createSync";
 
 /** Hands the platform's parts to the services. Screens reach the result through `useServices()`. */
 export async function openServices() {
@@ -26,7 +27,8 @@ export async function openServices() {
   const recording = await createRecording({ db, clock, settings, bluetooth, background, lastAccountId: account.lastAccountId });
   // The user may come back from the system's settings with Bluetooth allowed.
   foreground.subscribe(({ active }) => active && recording.ring.refreshRadio());
+  const sync = await createSync({ db, clock, settings, account, backend, feedback, network, foreground, recorder: recording.recorder });
 
   const demo = createDemo({ db, clock, bluetooth });
-  return { environment, db, clock, settings, network, foreground, account, backend, feedback, ...recording, ...demo };
+  return { environment, db, clock, settings, network, foreground, account, backend, feedback, sync, ...recording, ...demo };
 }

@@ -1,9 +1,10 @@
 import { FEEDBACK_SCHEMA } from "./schema/feedback";
 import { RECORDING_SCHEMA } from "./schema/recording";
 import { SETTINGS_SCHEMA } from "./schema/settings";
+import { SYNC_SCHEMA } from "./schema/sync";
 
 /** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
-export const MIGRATIONS = [(tx) => tx.exec([SETTINGS_SCHEMA, RECORDING_SCHEMA, FEEDBACK_SCHEMA].join("\n"))];
+export const MIGRATIONS = [(tx) => tx.exec([SETTINGS_SCHEMA, RECORDING_SCHEMA, SYNC_SCHEMA, FEEDBACK_SCHEMA].join("\n"))];
 
 export class NewerDatabaseError extends Error {
   name = "NewerDatabaseError";

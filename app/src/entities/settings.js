@@ -13,6 +13,8 @@ export const DEFAULT_SETTINGS = {
   consentVersion: null,
   samplingRateHz: 5,
   autoReconnect: true,
+  /** The account that the study code and the sync switch were set for. */
+  syncAccountId: null,
   studyCode: null,
   syncEnabled: false,
   syncEda: true,

@@ -15,6 +15,7 @@ import feedback from "./texts/feedback";
 import onboarding from "./texts/onboarding";
 import reader from "./texts/reader";
 import settings from "./texts/settings";
+import study from "./texts/study";
 
 // Each area's file holds both languages, so that a text and its translation change together.
 const AREAS = {
@@ -35,6 +36,7 @@ const AREAS = {
   onboarding,
   reader,
   settings,
+  study,
 };
 
 const inLanguage = (language) => Object.fromEntries(Object.entries(AREAS).map(([area, texts]) => [area, texts[language]]));

@@ -17,6 +17,8 @@ import { LiveScreen } from "@/scenes/live/LiveScreen";
 import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
 import { SettingsScreen } from "@/scenes/settings/SettingsScreen";
+import { DeleteServerDataScreen } from "@/scenes/study/DeleteServerDataScreen";
+import { StudyScreen } from "@/scenes/study/StudyScreen";
 
 export const TABS = [
   { name: "Live", component: LiveScreen, icon: "pulse", needsRing: true },
@@ -41,4 +43,6 @@ export const STACK_SCREENS = {
   Passage: PassageScreen,
   Reader: ReaderScreen,
   SessionDetail: SessionDetailScreen,
+  Study: StudyScreen,
+  DeleteServerData: DeleteServerDataScreen,
 };

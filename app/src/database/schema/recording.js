@@ -2,6 +2,11 @@
 const SYNC_COLUMNS = `
     owner_id TEXT,
     revision INTEGER NOT NULL DEFAULT 1,
+    -- The newest revisions that the server has, without and with context.
+    sent_revision INTEGER NOT NULL DEFAULT 0,
+    context_revision INTEGER NOT NULL DEFAULT 0,
+    -- 1 if it dates from before a server-side deletion, and so never uploads.
+    withheld INTEGER NOT NULL DEFAULT 0,
     sync_state TEXT NOT NULL DEFAULT 'local' CHECK (sync_state IN ('local', 'queued', 'synced', 'failed'))`;
 
 export const RECORDING_SCHEMA = `
@@ -93,6 +98,8 @@ export const RECORDING_SCHEMA = `
     activity TEXT NOT NULL,
     place TEXT NOT NULL,
     note TEXT NOT NULL,
+    -- 1 once the server knows which session it belongs to.
+    link_sent INTEGER NOT NULL DEFAULT 0,
     example INTEGER NOT NULL DEFAULT 0,${SYNC_COLUMNS}
   );
   CREATE INDEX mood_entries_by_time ON mood_entries (ts);

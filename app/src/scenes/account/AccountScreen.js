@@ -15,8 +15,9 @@ import { useStore } from "@/hooks/useStore";
 const countUnsent = (courses) => courses.reduce((sum, course) => sum + course.pendingCount + course.failedCount, 0);
 
 function SignedIn({ user }) {
-  const { t } = useWording();
-  const { account } = useServices();
+  const { t, format } = useWording();
+  const { account, sync, environment } = useServices();
+  const { lastSyncAt } = useStore(sync);
   const { confirm } = usePrompts();
   const count = useFeedback("courses", [], { select: countUnsent }).data ?? 0;
 
@@ -31,6 +32,9 @@ function SignedIn({ user }) {
       <RowGroup>
         <InfoRow icon="account-outline" title={user.name} description={user.username} />
         <InfoRow icon="school-outline" title={t("account.role")} description={t(`account.roles.${user.role}`)} />
+        {environment.canRecord && (
+          <InfoRow icon="cloud-sync-outline" title={t("study.lastSync")} description={lastSyncAt ? format.dateTime(lastSyncAt) : t("study.never")} />
+        )}
       </RowGroup>
       {count > 0 ? <Notice tone="warning" title={t("account.unsent", { count })} text={t("account.unsentHint")} /> : null}
       <Button kind="outlined" icon="logout" label={t("account.signOut")} busy={busy} onPress={signOut} />

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { MoodFace } from "@/components/MoodFace";
 import { LinkRow, RowGroup } from "@/components/Rows";
+import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
+import { SyncTag } from "./SyncTag";
 
 export function MoodList({ moods }) {
   const { t, format } = useWording();
@@ -22,6 +24,9 @@ export function MoodList({ moods }) {
           onPress={() => navigation.navigate("MoodEntry", { moodId: mood.id })}
         >
           {mood.note ? <Text variant="secondary">{mood.note}</Text> : null}
+          <Row>
+            <SyncTag state={mood.syncState} />
+          </Row>
         </LinkRow>
       ))}
     </RowGroup>

@@ -1,6 +1,7 @@
 import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
+import { SyncTag } from "./SyncTag";
 
 export function SessionTags({ session }) {
   const { t } = useWording();
@@ -8,6 +9,7 @@ export function SessionTags({ session }) {
     <Row wrap gap={6}>
       <Tag label={`${session.samplingRateHz} Hz`} />
       {session.simulated ? <Tag tone="accent" icon="flask-outline" label={t(session.example ? "demo.example" : "demo.simulated")} /> : null}
+      <SyncTag state={session.syncState} />
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 import { hasConsent } from "@/entities/settings";
 import { useUser } from "@/hooks/useFeedback";
 import { useSettings } from "@/hooks/useStore";
+import { useSyncStatus } from "@/hooks/useSyncStatus";
 
 export function StudyGroup() {
   const { t, format } = useWording();
@@ -12,6 +13,7 @@ export function StudyGroup() {
   const { environment } = useServices();
   const settings = useSettings();
   const user = useUser();
+  const { words } = useSyncStatus();
   const consent = hasConsent(settings) ? t("consent.given", { date: format.date(settings.consentAt) }) : t("settings.notTakingPart");
 
   return (
@@ -24,6 +26,17 @@ export function StudyGroup() {
       />
       {environment.canRecord && (
         <LinkRow icon="shield-check-outline" title={t("consent.title")} description={consent} onPress={() => navigation.navigate("Consent")} />
+      )}
+      {environment.canRecord && (
+        <LinkRow icon="cloud-sync-outline" title={t("study.title")} description={words} onPress={() => navigation.navigate("Study")} />
+      )}
+      {user && (
+        <LinkRow
+          icon="cloud-remove-outline"
+          title={t("study.deletion.title")}
+          description={t("study.deletion.hint")}
+          onPress={() => navigation.navigate("DeleteServerData")}
+        />
       )}
     </RowGroup>
   );

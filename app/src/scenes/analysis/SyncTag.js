@@ -1,0 +1,14 @@
+import { Tag } from "@/components/Tag";
+import { useWording } from "@/context/AppearanceContext";
+
+const LOOKS = {
+  local: { icon: "cellphone" },
+  queued: { icon: "cloud-upload-outline", tone: "info" },
+  synced: { icon: "cloud-check-outline", tone: "success" },
+  failed: { icon: "cloud-alert-outline", tone: "error" },
+};
+
+export function SyncTag({ state }) {
+  const { t } = useWording();
+  return <Tag label={t(`study.states.${state}`)} {...LOOKS[state]} />;
+}
