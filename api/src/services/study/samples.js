@@ -1,6 +1,5 @@
 import { ApiError } from "@els/core/api/errors";
 import { MAX_BATCH_SAMPLES } from "@els/core/samples/limits";
-import { summariseMinute } from "@els/core/samples/minuteSummary";
 import { InvalidMinuteError, mergeMinutes, packMinute, unpackMinute } from "@els/core/samples/packedMinute";
 
 const unknownSession = () => new ApiError("session_unknown", "You have no session with this id and rate. Upload the session first.");
@@ -21,17 +20,15 @@ function unpackBatch({ minutes, samplingRateHz }) {
   return { minutes: unpacked, total };
 }
 
-function totalsOf(samples) {
-  const { count, eda, stress } = summariseMinute(samples);
-  return { count, edaSum: eda.sum, stressSum: stress.sum };
-}
+const sumOf = (values) => values.reduce((sum, value) => sum + value, 0);
+const totalsOf = ({ edas, levels }) => ({ count: edas.length, edaSum: sumOf(edas), stressSum: sumOf(levels) });
 
 /** The usual batch takes this one statement. The lock makes a deletion wait, or finds the session gone. */
 async function insertNewMinutes(db, userId, { sessionId, samplingRateHz }, minutes) {
   let from = 1;
   const rows = minutes.map(({ startAt, bytes, samples }) => {
     from += bytes.length;
-    return { startAt, ...totalsOf(samples), from: from - bytes.length, length: bytes.length };
+    return { seconds: startAt / 1000, ...totalsOf(samples), from: from - bytes.length, length: bytes.length };
   });
   const [session] = await db.$queryRaw`
     WITH session AS (
@@ -39,9 +36,9 @@ async function insertNewMinutes(db, userId, { sessionId, samplingRateHz }, minut
       WHERE p."userId" = ${userId}::uuid AND s.id = ${sessionId}::uuid AND s."samplingRateHz" = ${samplingRateHz}::int FOR KEY SHARE OF s
     ), inserted AS (
       INSERT INTO "SampleMinute" ("startAt", "sessionKey", count, "edaSum", "stressSum", data)
-      SELECT r."startAt", session.key, r.count, r."edaSum", r."stressSum", substr(${Buffer.concat(minutes.map(({ bytes }) => bytes))}::bytea, r.from, r.length)
+      SELECT to_timestamp(r.seconds), session.key, r.count, r."edaSum", r."stressSum", substr(${Buffer.concat(minutes.map(({ bytes }) => bytes))}::bytea, r.from, r.length)
       FROM session, json_to_recordset(${JSON.stringify(rows)}::text::json)
-        AS r("startAt" timestamptz, count int, "edaSum" int, "stressSum" int, "from" int, length int)
+        AS r(seconds bigint, count int, "edaSum" int, "stressSum" int, "from" int, length int)
       ON CONFLICT DO NOTHING RETURNING 1
     ) SELECT key, (SELECT count(*)::int FROM inserted) AS inserted FROM session`;
   if (!session) throw unknownSession();
