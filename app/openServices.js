@@ -4,6 +4,7 @@ import { createBackground } from "@/platform/background";
 import { createBluetooth } from "@/platform/bluetooth";
 import { createDemo } from "@/platform/demo";
 import { environment } from "@/platform/environment";
+import { clearFiles } from "@/platform/files";
 import { foreground } from "@/platform/foreground";
 import { network } from "@/platform/network";
 import { askToSignIn } from "@/platform/signIn";
@@ -11,6 +12,7 @@ import { openSqlite } from "@/platform/sqlite";
 import { tokenStorage } from "@/platform/tokenStorage";
 import { systemClock as clock } from "@/services/clock";
 import { openFeedback } from "@/services/feedback/openFeedback";
+import { createLocalData } from "@/services/localData";
 import { createRecording } from "@/services/recorder/createRecording";
 import { createSettings } from "@/services/settings";
 import { createSync } from "@/services/sync/createSync";
@@ -29,6 +31,7 @@ export async function openServices() {
   foreground.subscribe(({ active }) => active && recording.ring.refreshRadio());
   const sync = await createSync({ db, clock, settings, account, backend, feedback, network, foreground, recorder: recording.recorder });
 
+  const localData = createLocalData({ db, settings, account, feedback, sync, eraseRecordings: recording.eraseRecordings, clearFiles });
   const demo = createDemo({ db, clock, bluetooth });
-  return { environment, db, clock, settings, network, foreground, account, backend, feedback, sync, ...recording, ...demo };
+  return { environment, db, clock, settings, network, foreground, account, backend, feedback, sync, localData, ...recording, ...demo };
 }

@@ -47,3 +47,7 @@ export async function forgetCourse(tx, { ref, details: { id, title, role } }) {
 }
 
 export const eraseCourses = (tx, accountId) => tx.run("DELETE FROM courses WHERE account_id = coalesce(?, account_id)", [accountId]);
+
+/** `{ posts, drafts }` of every account on this phone. */
+export const countUnsentWork = (tx) =>
+  tx.first("SELECT (SELECT count(DISTINCT item_id) FROM outbox) AS posts, (SELECT count(*) FROM drafts) AS drafts");

@@ -14,6 +14,8 @@ export async function createSettings({ db, clock }) {
     get: store.get,
     subscribe: store.subscribe,
     update,
+    /** For when the stored settings have been deleted. */
+    restoreDefaults: () => store.set(DEFAULT_SETTINGS),
     giveConsent: () => update({ consentAt: clock.now(), consentVersion: CONSENT_VERSION }),
     withdrawConsent: () => update({ consentAt: null, consentVersion: null, syncEnabled: false }),
   };

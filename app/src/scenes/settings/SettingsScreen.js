@@ -2,6 +2,7 @@ import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { AppearanceGroup } from "./AppearanceGroup";
+import { DataGroup } from "./DataGroup";
 import { RingGroup } from "./RingGroup";
 import { StudyGroup } from "./StudyGroup";
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <StudyGroup />
       {environment.canRecord && <RingGroup />}
       <AppearanceGroup />
+      {environment.canRecord && <DataGroup />}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useSignIn } from "@/hooks/useSignIn";
 import { useStore } from "@/hooks/useStore";
-import { countWords } from "./countWords";
+import { countWords } from "@/i18n/countWords";
 
 const CHOICES = ["study", "all"];
 

@@ -5,7 +5,7 @@ import { totalOf } from "@/entities/syncRules";
 import { useAction } from "@/hooks/useAction";
 import { useStore } from "@/hooks/useStore";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
-import { countWords } from "./countWords";
+import { countWords } from "@/i18n/countWords";
 
 const TONES = { off: "neutral", done: "success", failure: "warning", failed: "error" };
 const ACTIONS = { done: "syncNow", queued: "syncNow", failure: "syncNow", failed: "retry" };

@@ -73,6 +73,14 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
     /** Works offline. Queued feedback and drafts stay, for when this account returns. */
     signOut: () => end({ expired: false }),
 
+    /** For "delete all local data", which empties the table: signs out, and no account counts as the last. */
+    async forget() {
+      await end({ expired: false });
+      await storage.remove(TOKENS_KEY);
+      lastId = null;
+      store.set({ expired: false });
+    },
+
     /** For the backend client. */
     tokensOf(accountId) {
       if (!tokens || store.get().user.id !== accountId) throw new BackendError("signed_out");

@@ -74,7 +74,7 @@ export async function createSync({ feedback, foreground, recorder, ...parts }) {
       runner.exclusively(async () => {
         await settings.update({ syncEnabled: false, studyCode: null, syncAccountId: null });
         await db.write([], eraseParticipations);
-        store.set(NO_PARTICIPATION);
+        store.set({ accountId: null, ...NO_PARTICIPATION });
       }),
 
     stop() {
