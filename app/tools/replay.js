@@ -1,25 +1,30 @@
 // Sends a recording through the app's own ring code, recorder and queries, and prints what Analysis would show.
-import { readFileSync } from "node:fs";
+import { appendFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { floorTo, MINUTE_MS, SAMPLING_RATES } from "@els/core/samples/limits";
 import { z } from "zod";
 import { dateOf } from "@/entities/calendar";
+import { writeExport } from "@/services/export/writeExport";
 import { createFakeClock } from "@test/fakeClock";
 import { createRig } from "@test/recordingRig";
 import { parseRecording } from "./recordingFile";
 
-const USAGE = "Usage: pnpm replay FILE.csv --rate HZ --start ISO_TIME";
+const USAGE = "Usage: pnpm replay FILE.csv --rate HZ --start ISO_TIME [--csv FOLDER]";
 
 function readArguments() {
-  const { values, positionals } = parseArgs({ options: { rate: { type: "string" }, start: { type: "string" } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { rate: { type: "string" }, start: { type: "string" }, csv: { type: "string" } },
+    allowPositionals: true,
+  });
   if (positionals.length !== 1) throw new Error(USAGE);
   const rateHz = Number(values.rate);
   if (!SAMPLING_RATES.includes(rateHz)) throw new Error(`--rate must be one of ${SAMPLING_RATES.join(", ")}.\n${USAGE}`);
   const isTime = z.iso.datetime({ offset: true, local: true }).safeParse(values.start).success;
   const start = Date.parse(values.start);
   if (!isTime || !(start >= 0)) throw new Error(`--start must be a time such as 2027-01-12T08:15:00Z.\n${USAGE}`);
-  return { file: resolve(process.env.INIT_CWD ?? ".", positionals[0]), rateHz, start };
+  const pathOf = (path) => resolve(process.env.INIT_CWD ?? ".", path);
+  return { file: pathOf(positionals[0]), rateHz, start, folder: values.csv && pathOf(values.csv) };
 }
 
 async function record(rows, rateHz, start) {
@@ -55,10 +60,24 @@ async function readBack(rig) {
   };
 }
 
+async function exportCsv(db, folder, days) {
+  mkdirSync(folder, { recursive: true });
+  if (days.length === 0) return;
+  function createFile(name) {
+    const path = resolve(folder, name);
+    writeFileSync(path, "");
+    return { write: (text) => appendFileSync(path, text), close() {}, abort: () => rmSync(path) };
+  }
+  const request = { firstDate: days[0].date, lastDate: days.at(-1).date, format: "csv", include: { samples: true, sessions: true } };
+  await writeExport({ db, files: { createFile }, onStep() {} }, request);
+}
+
 try {
-  const { file, rateHz, start } = readArguments();
+  const { file, rateHz, start, folder } = readArguments();
   const rig = await record(parseRecording(readFileSync(file, "utf8")), rateHz, start);
-  console.log(JSON.stringify(await readBack(rig)));
+  const result = await readBack(rig);
+  if (folder) await exportCsv(rig.db, folder, result.days);
+  console.log(JSON.stringify(result));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

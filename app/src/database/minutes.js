@@ -55,3 +55,7 @@ export async function streamPackedMinutes(db, { from, to, sessionId }, visit) {
     await visit(await db.read((tx) => readPackedMinutes(tx, { from: start, to: next, sessionId })));
   }
 }
+
+/** How many samples the minutes that start in the span hold. */
+export const countSamples = async (tx, { from, to }) =>
+  (await tx.first("SELECT TOTAL(count) AS total FROM minutes WHERE start_ts >= ? AND start_ts < ?", [from, to])).total;

@@ -2,6 +2,7 @@ import common from "./texts/common";
 import account from "./texts/account";
 import courses from "./texts/courses";
 import errors from "./texts/errors";
+import exportTexts from "./texts/export";
 import analysis from "./texts/analysis";
 import charts from "./texts/charts";
 import demo from "./texts/demo";
@@ -23,6 +24,7 @@ const AREAS = {
   account,
   courses,
   errors,
+  export: exportTexts,
   analysis,
   charts,
   demo,

@@ -2,6 +2,7 @@ import { AccountScreen } from "@/scenes/account/AccountScreen";
 import { AnalysisScreen } from "@/scenes/analysis/AnalysisScreen";
 import { SessionDetailScreen } from "@/scenes/analysis/SessionDetailScreen";
 import { DevicesScreen } from "@/scenes/devices/DevicesScreen";
+import { ExportScreen } from "@/scenes/export/ExportScreen";
 import { FeedbackScreen } from "@/scenes/feedback/FeedbackScreen";
 import { ItemScreen } from "@/scenes/feedback/items/ItemScreen";
 import { PassageScreen } from "@/scenes/feedback/reader/PassageScreen";
@@ -38,6 +39,7 @@ export const STACK_SCREENS = {
   Consent: ConsentScreen,
   CourseSearch: SearchScreen,
   CourseThread: CourseThreadScreen,
+  Export: ExportScreen,
   Item: ItemScreen,
   MoodEntry: MoodEntryScreen,
   Passage: PassageScreen,

@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import { IconButton } from "@/components/Button";
 import { ExampleWeekOffer } from "@/components/ExampleWeekOffer";
+import { HeaderAction } from "@/components/Header";
 import { Screen } from "@/components/Screen";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
@@ -32,7 +33,11 @@ export function AnalysisScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("common.tabs.Analysis")} floating={addMood}>
+    <Screen
+      title={t("common.tabs.Analysis")}
+      floating={addMood}
+      actions={<HeaderAction icon="export-variant" label={t("export.title")} onPress={() => navigation.navigate("Export")} />}
+    >
       {exampleWeek && <ExampleWeekOffer onLoaded={() => setChosenDate(addDays(today, -1))} />}
       <PeriodPicker period={period} date={date} today={today} onPeriod={setPeriod} onDate={(next) => setChosenDate(next === today ? null : next)} />
       {period === "day" ? <DayView date={date} /> : <WeekView date={date} />}
