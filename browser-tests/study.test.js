@@ -60,6 +60,11 @@ test("acceptance 12: server deletion asks first, then leaves nothing", async ({ 
   await app.confirm("study.deletion.confirm");
   await expect(app.text("study.deletion.done.all")).toBeVisible();
   expect(await onServer(server)).toEqual({ samples: false, sessions: 0, moods: 0 });
+  await app.back();
+  await app.openTab("Feedback");
+  await app.row(app.t("recommendations.title")).click();
+  await expect(app.text("recommendations.none")).toBeVisible();
+  await inspect(app, "recommendations");
 });
 
 for (const language of ["en", "de"]) {

@@ -71,6 +71,7 @@ const ROWS = [
   ["uploadSessions", onlyParticipant("not_participating"), ({ participant }) => ({ body: participant.batchOf([participant.newSession()]) })],
   ["uploadMoodEntries", onlyParticipant("not_participating"), ({ participant }) => ({ body: participant.batchOf([participant.newMood()]) })],
   ["uploadSamples", onlyParticipant("session_unknown"), ({ session }) => ({ body: sampleBatch(session, samplesOf(session, 10)) })],
+  ["listRecommendations", anyAccount(OK)],
   ["countMyData", anyAccount(OK)],
   ["deleteStudyData", anyAccount(OK)],
   ["deleteAllData", anyAccount(OK)],

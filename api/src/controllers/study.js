@@ -3,6 +3,7 @@ import { MINUTE } from "../clock.js";
 import { createUploadQueue } from "../middlewares/uploadQueue.js";
 import { limitGuesses } from "../services/accounts/guessLimit.js";
 import { countFeedback, eraseFeedback } from "../services/feedback/erasure.js";
+import { recommend } from "../services/recommendations/recommend.js";
 import { countStudyData, eraseStudyData } from "../services/study/erasure.js";
 import { describeParticipation, enterStudy } from "../services/study/participants.js";
 import { storeMoodEntries, storeSessions } from "../services/study/records.js";
@@ -41,6 +42,9 @@ export const studyControllers = {
   uploadSessions: queued(storeSessions),
   uploadSamples: queued(({ db, user, body }) => storeSamples(db, user.id, body)),
   uploadMoodEntries: queued(storeMoodEntries),
+  listRecommendations: async ({ db, user, query, now }) => ({
+    recommendations: await recommend(db, { userId: user.id, language: query.language, now }),
+  }),
   countMyData: async ({ db, user }) => ({ ...(await countStudyData(db, user.id)), ...(await countFeedback(db, user.id)) }),
   deleteStudyData: erasing(eraseStudyData),
   deleteAllData: erasing(eraseStudyData, eraseFeedback),

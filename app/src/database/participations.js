@@ -1,3 +1,4 @@
+import { writeRecommendations } from "./recommendations";
 import { RECORD_KINDS } from "./syncStates";
 
 export const NO_PARTICIPATION = { participant: null, deletionStamp: null, deletedAt: null, lastSyncAt: null };
@@ -24,6 +25,7 @@ export const eraseParticipations = (tx) => tx.run("DELETE FROM participations");
 
 /** After a server-side deletion: all that the account has on this phone stays here for good. No date is asked, as clocks can be wrong. */
 export async function withholdRecords(tx, accountId) {
+  await writeRecommendations(tx, accountId, []);
   for (const { table } of Object.values(RECORD_KINDS))
     await tx.run(`UPDATE ${table} SET withheld = 1, sent_revision = 0, context_revision = 0, sync_state = 'local' WHERE owner_id = ?`, [accountId]);
 }

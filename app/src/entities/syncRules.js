@@ -24,3 +24,6 @@ export function obstacleOf({ settings, user, network }) {
 }
 
 export const totalOf = ({ sessions, moodEntries }) => sessions + moodEntries;
+
+/** The topic of the cached recommendations. */
+export const RECOMMENDATIONS = "recommendations";

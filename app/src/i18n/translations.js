@@ -15,6 +15,7 @@ import consent from "./texts/consent";
 import feedback from "./texts/feedback";
 import onboarding from "./texts/onboarding";
 import reader from "./texts/reader";
+import recommendations from "./texts/recommendations";
 import settings from "./texts/settings";
 import study from "./texts/study";
 
@@ -37,6 +38,7 @@ const AREAS = {
   feedback,
   onboarding,
   reader,
+  recommendations,
   settings,
   study,
 };

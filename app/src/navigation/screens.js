@@ -17,6 +17,7 @@ import { SearchScreen } from "@/scenes/feedback/thread/SearchScreen";
 import { LiveScreen } from "@/scenes/live/LiveScreen";
 import { MoodEntryScreen } from "@/scenes/mood/MoodEntryScreen";
 import { ConsentScreen } from "@/scenes/onboarding/ConsentScreen";
+import { RecommendationsScreen } from "@/scenes/recommendations/RecommendationsScreen";
 import { SettingsScreen } from "@/scenes/settings/SettingsScreen";
 import { DeleteServerDataScreen } from "@/scenes/study/DeleteServerDataScreen";
 import { StudyScreen } from "@/scenes/study/StudyScreen";
@@ -44,6 +45,7 @@ export const STACK_SCREENS = {
   MoodEntry: MoodEntryScreen,
   Passage: PassageScreen,
   Reader: ReaderScreen,
+  Recommendations: RecommendationsScreen,
   SessionDetail: SessionDetailScreen,
   Study: StudyScreen,
   DeleteServerData: DeleteServerDataScreen,

@@ -53,6 +53,8 @@ export function createStudyHandlers(feedback) {
       for (const { ts } of samples) slots.add(ts);
       return { sessionId, received: samples.length };
     },
+    // It keeps no values, so no rule has enough data.
+    listRecommendations: () => ({ recommendations: [] }),
     countMyData({ user }) {
       const { sessions = new Map(), moodEntries = new Map() } = participants.get(user.id) ?? {};
       const samples = sum([...sessions.values()].map((slots) => slots.size));

@@ -26,3 +26,9 @@ export const dataCounts = z.object({
     .array(z.object({ id: z.string(), title: z.string(), assignments: count, transcripts: count }))
     .describe("Those that would lose assignments or transcripts"),
 });
+
+export const recommendationList = z.object({
+  recommendations: z.array(
+    z.object({ id: z.string(), createdAt: z.iso.datetime(), text: z.string(), basedOnFrom: z.iso.date(), basedOnTo: z.iso.date() }),
+  ),
+});

@@ -55,3 +55,5 @@ export const sampleBatch = z.object({
   samplingRateHz,
   minutes: listOf(minute, MAX_BATCH_MINUTES).refine(isRising, "Minutes must be in time order, each once"),
 });
+
+export const languageQuery = z.object({ language: z.enum(["de", "en"]).default("en") });

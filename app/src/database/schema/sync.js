@@ -7,4 +7,6 @@ export const SYNC_SCHEMA = `
     deleted_at INTEGER,
     last_sync_at INTEGER
   ) WITHOUT ROWID;
+
+  CREATE TABLE recommendations (account_id TEXT PRIMARY KEY, list_json TEXT NOT NULL) WITHOUT ROWID;
 `;

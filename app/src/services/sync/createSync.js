@@ -1,8 +1,10 @@
 import { claimRecords, eraseParticipations, NO_PARTICIPATION } from "@/database/participations";
+import { eraseRecommendations } from "@/database/recommendations";
 import { countInState, countUnowned, countUnsynced, replaceState } from "@/database/syncStates";
-import { RECORD_TOPICS } from "@/entities/syncRules";
+import { RECOMMENDATIONS, RECORD_TOPICS } from "@/entities/syncRules";
 import { createStore } from "@/services/store";
 import { createParticipation } from "./participation";
+import { createRecommendations } from "./recommendations";
 import { createRunner } from "./runner";
 import { startTriggers } from "./triggers";
 
@@ -60,6 +62,8 @@ export async function createSync({ feedback, foreground, recorder, ...parts }) {
       runner.request();
     },
 
+    recommendations: createRecommendations(parts),
+
     countServerData: () => call("countMyData"),
 
     /** `choice` is "study" or "all". Either switches sync off. */
@@ -74,6 +78,7 @@ export async function createSync({ feedback, foreground, recorder, ...parts }) {
       runner.exclusively(async () => {
         await settings.update({ syncEnabled: false, studyCode: null, syncAccountId: null });
         await db.write([], eraseParticipations);
+        await db.write([RECOMMENDATIONS], eraseRecommendations);
         store.set({ accountId: null, ...NO_PARTICIPATION });
       }),
 

@@ -1,5 +1,5 @@
 import { NO_PARTICIPATION, readParticipation, withholdRecords, writeParticipation } from "@/database/participations";
-import { RECORD_TOPICS } from "@/entities/syncRules";
+import { RECOMMENDATIONS, RECORD_TOPICS } from "@/entities/syncRules";
 
 /** Keeps in `store` what the server last said of the account's study. Its methods must not overlap. */
 export function createParticipation({ db, clock, settings, store }) {
@@ -26,7 +26,7 @@ export function createParticipation({ db, clock, settings, store }) {
         // In this order, a kill in between leaves the deletion to be learnt again.
         await settings.update({ syncEnabled: false });
         const deleted = { participant, deletionStamp: deletion.at, deletedAt: clock.now() - deletion.agoMs, lastSyncAt: null };
-        await save(deleted, { topics: RECORD_TOPICS, alongWith: withholdRecords });
+        await save(deleted, { topics: [...RECORD_TOPICS, RECOMMENDATIONS], alongWith: withholdRecords });
       }
       if (JSON.stringify(participant) !== JSON.stringify(store.get().participant)) await save({ participant });
       if (participant && participant.studyCode !== settings.get().studyCode) await settings.update({ studyCode: participant.studyCode });

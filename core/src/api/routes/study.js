@@ -12,6 +12,13 @@ export const studyRoutes = defineRoutes("Study", {
   uploadSessions: upload("sessions", "Store new or edited sessions", requests.sessionBatch, replies.recordReceipt),
   uploadSamples: upload("samples", "Store up to 5,000 samples of an uploaded session, each once", requests.sampleBatch, replies.sampleReceipt),
   uploadMoodEntries: upload("mood", "Store new or edited mood entries", requests.moodBatch, replies.recordReceipt),
+  listRecommendations: {
+    method: "GET",
+    path: "/recommendations",
+    summary: "Study tips from the user's own synced data of the last 28 days",
+    query: requests.languageQuery,
+    reply: replies.recommendationList,
+  },
   countMyData: onMe("GET", "data", "What a deletion would remove", { reply: replies.dataCounts }),
   deleteStudyData: onMe("DELETE", "study", "Delete the user's samples, sessions, mood entries and recommendations"),
   deleteAllData: onMe("DELETE", "data", "Delete the user's study data and feedback texts"),
