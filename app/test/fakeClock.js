@@ -22,7 +22,8 @@ export function createFakeClock(start = Date.parse("2027-01-12T08:15:00Z")) {
   }
 
   const clock = {
-    now: () => offset + elapsed,
+    // Whole milliseconds, like Date.now(), although the simulated ring sets fractional timers.
+    now: () => Math.floor(offset + elapsed),
     monotonic: () => elapsed,
     after: (ms, callback) => schedule(ms, callback, true),
 
