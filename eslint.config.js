@@ -41,7 +41,7 @@ export default defineConfig([
   { files: ["**/*.{js,cjs,mjs}"], extends: [js.configs.recommended] },
   { files: ["**/*.{js,cjs,mjs}"], ignores: ["app/src/**", "core/src/**"], languageOptions: { globals: globals.node } },
   { files: ["core/src/**"], languageOptions: { globals: globals["shared-node-browser"] } },
-  { files: ["browser-tests/**"], languageOptions: { globals: globals.browser } },
+  { files: ["browser-tests/**", "bench/screens/**"], languageOptions: { globals: globals.browser } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ["app/**/*.js"],

@@ -4,9 +4,9 @@ import { newId } from "@/services/newId";
 import { createSessionWriter } from "@/services/recorder/sessionWriter";
 
 /** Stores a finished session through the recorder's writer, without a ring. `microS(seconds)` gives each sample, or null for a gap. */
-export async function storeSession(db, { startedAt, minutes, rateHz = 1, microS }) {
+export async function storeSession(db, { startedAt, minutes, rateHz = 1, microS, ownerId }) {
   const endedAt = startedAt + minutes * MINUTE_MS;
-  const session = { id: newId(), deviceId: "test", startedAt, endedAt, samplingRateHz: rateHz, timeZone: "Europe/Berlin" };
+  const session = { id: newId(), deviceId: "test", startedAt, endedAt, samplingRateHz: rateHz, timeZone: "Europe/Berlin", ownerId };
   await db.write([], (tx) => insertSession(tx, session));
   const writer = createSessionWriter({ db, session, onRange() {}, onSaved() {}, onFailed() {} });
   for (let from = floorTo(startedAt, MINUTE_MS); from < endedAt; from += MINUTE_MS) {
