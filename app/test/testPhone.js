@@ -34,8 +34,10 @@ function mortal(run, methods) {
  * The app's `db`, `account`, `backend` and `feedback` on real SQLite, before the real server or the stand-in. Its clock moves only
  * when told to, so nothing is retried or polled unasked. `line` disturbs requests; `network` and `foreground` are stores to set.
  */
-export async function startTestPhone(server, { user, clock = createFakeClock(Date.now()), keychain = createMemoryKeychain() } = {}) {
-  const sqlite = openNodeSqlite();
+export async function startTestPhone(
+  server,
+  { user, clock = createFakeClock(Date.now()), keychain = createMemoryKeychain(), sqlite = openNodeSqlite() } = {},
+) {
   const line = createFaultyLine(server.fetch ?? fetch);
   let run;
 
