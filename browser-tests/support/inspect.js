@@ -1,40 +1,22 @@
 import { join } from "node:path";
 import { expect } from "@playwright/test";
 import axe from "axe-core";
+import { layoutFaults, scaleText } from "./inPage.js";
 
-const VIEWS = [
-  { width: 390, height: 844, colorScheme: "light" },
-  { width: 320, height: 568, colorScheme: "dark" },
+// Beyond iOS's largest standard size. On 320 points it leaves the room that twice the size leaves on a large phone.
+const LARGE_TEXT = 1.5;
+
+const WIDE = { width: 390, height: 844, colorScheme: "light" };
+const NARROW = { width: 320, height: 568, colorScheme: "dark" };
+const CHECKED_VIEWS = [WIDE, NARROW, { ...NARROW, textScale: LARGE_TEXT }];
+// The tall ones show what lies below the fold.
+const PICTURED_VIEWS = [
+  WIDE,
+  NARROW,
+  { ...WIDE, height: 1400, colorScheme: "dark" },
+  { ...NARROW, height: 1400, colorScheme: "light" },
+  { ...NARROW, height: 1400, colorScheme: "light", textScale: LARGE_TEXT },
 ];
-// Only for pictures. The tall ones show what lies below the fold.
-const MORE_VIEWS = [
-  { width: 390, height: 1400, colorScheme: "dark" },
-  { width: 320, height: 1400, colorScheme: "light" },
-  { width: 320, height: 1400, colorScheme: "light", textScale: 1.4 },
-];
-
-/** Runs in the page. */
-function layoutFaults() {
-  const controls = "a, input, textarea, [role=button], [role=radio], [role=switch], [role=tab], [role=slider], [role=checkbox], [role=link]";
-  const shown = (element) => element.checkVisibility() && !element.closest("[inert], [aria-hidden=true]");
-  const inSideScroller = (element) => element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || inSideScroller(element.parentElement));
-  const faults = document.body.innerText.match(/\[missing .*?\]|\bundefined\b|\bNaN\b/g) ?? [];
-  for (const element of [...document.querySelectorAll(controls)].filter(shown)) {
-    const { width, height, right } = element.getBoundingClientRect();
-    const name = element.ariaLabel ?? element.innerText;
-    if (width > 0 && Math.min(width, height) < 43.5) faults.push(`"${name}" is ${width} × ${height}`);
-    if (right > innerWidth + 1 && !inSideScroller(element)) faults.push(`"${name}" runs off the screen`);
-  }
-  return faults;
-}
-
-/** Runs in the page, and stands in for a phone's large text setting. Returns a way back. */
-function enlargeText(scale) {
-  const texts = [...document.querySelectorAll("[dir=auto]:not([aria-hidden]), input, textarea")].filter((text) => !text.closest("[role=tab], h1"));
-  const before = texts.map((text) => [text.style.cssText, parseFloat(getComputedStyle(text).fontSize)]);
-  texts.forEach((text, index) => Object.assign(text.style, { fontSize: `${before[index][1] * scale}px`, lineHeight: "1.4" }));
-  return () => texts.forEach((text, index) => (text.style.cssText = before[index][0]));
-}
 
 async function accessibilityFaults(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
@@ -43,31 +25,43 @@ async function accessibilityFaults(page) {
   return grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 200)}`));
 }
 
+async function show(page, { width, height, colorScheme, textScale = 1 }) {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(scaleText, textScale);
+}
+
+// Showing the view anew on each try also reaches the rows that a list has drawn since.
+async function faultsIn(page, view) {
+  await show(page, view);
+  return [...(await page.evaluate(layoutFaults)), ...(view.textScale ? [] : await accessibilityFaults(page))];
+}
+
+async function savePictures(page, path) {
+  const language = await page.evaluate(() => document.documentElement.lang);
+  for (const [index, view] of PICTURED_VIEWS.entries()) {
+    await show(page, view);
+    await page.waitForTimeout(250);
+    await show(page, view);
+    await page.screenshot({ path: `${path}-${language}-${index + 1}.png` });
+  }
+}
+
 /**
- * Checks the screen in front, wide and light and then narrow and dark: axe-core, target sizes, overflow and missing texts.
- * With SCREENSHOTS set to a folder it also saves pictures there.
+ * Checks the screen in front with axe-core and `layoutFaults`: wide and light, narrow and dark, and narrow with large text.
+ * A fault fails the test at its end, so that one run shows them all. With SCREENSHOTS set to a folder it also saves pictures there.
  */
 export async function inspectPage(page, name) {
-  const folder = process.env.SCREENSHOTS;
-  const original = page.viewportSize();
-  const language = await page.evaluate(() => document.documentElement.lang);
-
-  for (const [index, { width, height, colorScheme, textScale }] of [...VIEWS, ...(folder ? MORE_VIEWS : [])].entries()) {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    if (index < VIEWS.length) {
-      const faults = async () => [...(await page.evaluate(layoutFaults)), ...(await accessibilityFaults(page))];
-      await expect.poll(faults, { message: `${name} at ${width}, ${colorScheme}`, timeout: 30_000 }).toEqual([]);
-    }
-    if (folder) {
-      await page.waitForTimeout(250);
-      const undo = textScale && (await page.evaluateHandle(enlargeText, textScale));
-      await page.screenshot({ path: join(folder, `${name}-${language}-${index + 1}.png`) });
-      if (undo) await undo.evaluate((restore) => restore());
-    }
+  const original = { ...page.viewportSize(), colorScheme: "light" };
+  for (const view of CHECKED_VIEWS) {
+    const message = `${name} at ${view.width}, ${view.textScale ? "large text" : view.colorScheme}`;
+    await expect
+      .configure({ soft: true })
+      .poll(() => faultsIn(page, view), { message, timeout: view.textScale ? 8000 : 30_000 })
+      .toEqual([]);
   }
-  await page.setViewportSize(original);
-  await page.emulateMedia({ colorScheme: "light" });
+  if (process.env.SCREENSHOTS) await savePictures(page, join(process.env.SCREENSHOTS, name));
+  await show(page, original);
 }
 
 /** The same for a screen of the app, once it has loaded. */
