@@ -20,9 +20,11 @@ export function visibilityOf({ kind, visibility = "course" }, role, ancestors) {
 
 /** Who sees an item beside the teachers: null for the whole course, else user ids. `parent` carries its own `readers`. */
 export function readersOf(item, parent) {
+  // A teacher who leaves and joins again as a student must not go on reading below other students' submissions.
+  const own = item.authorRole === "teacher" ? [] : [item.authorId];
   const startsPrivately = item.visibility === "teachers" && parent?.visibility !== "teachers";
-  if (item.hidden || startsPrivately) return [item.authorId];
-  return parent?.readers ? [...new Set([...parent.readers, item.authorId])] : null;
+  if (item.hidden || startsPrivately) return own;
+  return parent?.readers ? [...new Set([...parent.readers, ...own])] : null;
 }
 
 export const isAuthorOrTeacher = (viewer, item) => viewer.role === "teacher" || viewer.id === item.authorId;

@@ -6,9 +6,9 @@ import { TEACHERS, WHOLE_COURSE } from "./access.js";
 export async function lineageOf(tx, itemId) {
   const fromTop = await tx.$queryRaw`
     WITH RECURSIVE line AS (
-      SELECT id, "parentId", kind, "authorId", visibility, hidden, deleted, position FROM "Item" WHERE id = ${itemId}::uuid
+      SELECT id, "parentId", kind, "authorId", "authorRole", visibility, hidden, deleted, position FROM "Item" WHERE id = ${itemId}::uuid
       UNION ALL
-      SELECT i.id, i."parentId", i.kind, i."authorId", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN line ON i.id = line."parentId"
+      SELECT i.id, i."parentId", i.kind, i."authorId", i."authorRole", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN line ON i.id = line."parentId"
     ) SELECT * FROM line ORDER BY position`;
   fromTop.forEach((item, depth) => (item.readers = readersOf(item, fromTop[depth - 1])));
   return fromTop.reverse();
@@ -18,9 +18,9 @@ export async function lineageOf(tx, itemId) {
 async function descendantsOf(tx, top) {
   const fromTop = await tx.$queryRaw`
     WITH RECURSIVE tree AS (
-      SELECT id, "parentId", "authorId", visibility, hidden, deleted, position FROM "Item" WHERE "parentId" = ${top.id}::uuid
+      SELECT id, "parentId", "authorId", "authorRole", visibility, hidden, deleted, position FROM "Item" WHERE "parentId" = ${top.id}::uuid
       UNION ALL
-      SELECT i.id, i."parentId", i."authorId", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN tree ON i."parentId" = tree.id
+      SELECT i.id, i."parentId", i."authorId", i."authorRole", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN tree ON i."parentId" = tree.id
     ) SELECT * FROM tree ORDER BY position`;
   const byId = new Map([top, ...fromTop].map((item) => [item.id, item]));
   for (const item of fromTop) item.readers = readersOf(item, byId.get(item.parentId));

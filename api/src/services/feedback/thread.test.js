@@ -70,6 +70,21 @@ test("hiding takes a conversation from classmates, leaves everyone their own wor
   expect(await threads()).toEqual(Array(3).fill(["Comment", "Reply"]));
 });
 
+test("a teacher who leaves and joins again as a student no longer reads below a submission", async () => {
+  const course = await createTestCourse(api);
+  const [student] = course.students;
+  const tutor = await api.createUser({ role: "teacher" });
+  await course.data(course.teacher, "addTeacher", { body: { userId: tutor.id } });
+  const mark = await course.comment(tutor, await course.submit(student, await course.assign()), "Mark");
+  await course.comment(tutor, null, "Welcome");
+  await course.data(tutor, "leaveCourse");
+  await api.data(tutor, "joinCourse", { body: { code: course.joinCode } });
+  await course.comment(student, mark, "Objection");
+
+  expect(bodies(await course.thread(tutor))).toEqual(["", "Welcome"]);
+  expect(bodies(await course.thread(student))).toEqual(["", "An answer", "Mark", "Welcome", "Objection"]);
+});
+
 test("a cursor misses nothing while many write at once", async () => {
   const course = await createTestCourse(api, ["A", "B", "C", "D", "E", "F"]);
   const mirror = createMirror(course, course.teacher, 7);
