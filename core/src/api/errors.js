@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   removed_from_course: 403,
   id_taken: 409,
   item_deleted: 409,
+  too_many_edits: 409,
   last_teacher: 409,
   wrong_kind: 422,
   extension_too_early: 422,

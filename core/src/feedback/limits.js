@@ -2,6 +2,8 @@ export const MAX_TITLE_CHARS = 200;
 export const MAX_BODY_CHARS = 10_000;
 export const MAX_QUERY_CHARS = 200;
 export const MAX_REPLY_DEPTH = 200;
+/** Each keeps the text before it, and one reply carries them all. */
+export const MAX_SUBMISSION_EDITS = 30;
 export const PREVIEW_CHARS = 280;
 export const EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { ApiError } from "@els/core/api/errors";
 import { isLate } from "@els/core/feedback/deadlines";
+import { MAX_SUBMISSION_EDITS } from "@els/core/feedback/limits";
 import { refusalToChange } from "@els/core/feedback/permissions";
 import { hasText } from "@els/core/feedback/requests";
 import { enforce } from "./access.js";
@@ -22,6 +23,7 @@ async function rewrite(write, item, input) {
 
   if (item.kind === "submission") {
     const { id: itemId, revision, body, updatedAt: receivedAt, writtenAt } = item;
+    if (revision > MAX_SUBMISSION_EDITS) throw new ApiError("too_many_edits", `A submission can be edited ${MAX_SUBMISSION_EDITS} times.`);
     await tx.earlierText.create({ data: { itemId, revision, body, passages, receivedAt, writtenAt }, select: { itemId: true } });
   }
   await tx.item.update({ where: { id: item.id }, data: { ...contentColumns(input, now), revision: { increment: 1 } }, select: { id: true } });

@@ -126,3 +126,16 @@ test("bad items are refused with their cause", async () => {
   expect((await refused({ kind: "assignment", title: "Mine" })).code).toBe("teachers_only");
   expect((await refused({ kind: "transcript", title: "Mine", lectureDate: "2026-10-19" })).code).toBe("teachers_only");
 });
+
+test("a submission takes 30 edits, and then a new version", async () => {
+  const { course, assignment, student } = await courseWithAssignment();
+  const item = await course.submit(student, assignment);
+  const editOf = (body) => ({ item, body: { editId: randomUUID(), kind: "submission", body } });
+  const edits = Array.from({ length: 30 }, (_, index) => editOf(`Edit ${index + 1}`));
+  for (const edit of edits) await course.data(student, "editItem", edit);
+
+  expect(await course.refusal(student, "editItem", editOf("One more"))).toBe("too_many_edits");
+  for (const harmless of [edits.at(-1), editOf("Edit 30")]) expect((await course.data(student, "editItem", harmless)).item.body).toBe("Edit 30");
+  expect((await course.data(student, "getEarlierTexts", { item })).texts).toHaveLength(30);
+  expect((await course.submit(student, assignment)).version).toBe(2);
+});
