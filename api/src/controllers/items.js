@@ -4,7 +4,7 @@ import { earlierTexts, fullText } from "../services/feedback/passages.js";
 import { createItem } from "../services/feedback/posting.js";
 import { searchItems } from "../services/feedback/search.js";
 import { listChanges, listItems, listOpenQuestions } from "../services/feedback/thread.js";
-import { toggle } from "../services/feedback/toggling.js";
+import { setMeToo, toggle } from "../services/feedback/toggling.js";
 import { requireItem } from "../services/feedback/viewing.js";
 import { asTeacher, callOf, reading, writing } from "./inCourse.js";
 
@@ -23,7 +23,7 @@ export const itemControllers = {
   editItem: writing((write, { params, body }) => editItem(write, params.itemId, body)),
   deleteItem: writing((write, { params }) => deleteItem(write, params.itemId)),
   setExtension: writing(asTeacher((write, { params, body }) => setExtension(write, params.itemId, body))),
-  setMeToo: toggling("meToo"),
+  setMeToo: writing((write, { params, body }) => setMeToo(write, params.itemId, body)),
   setPinned: toggling("pinned"),
   setHidden: toggling("hidden"),
   setAnswered: toggling("answered"),

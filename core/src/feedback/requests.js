@@ -90,6 +90,7 @@ export const joinRequest = z.object({ code: filledText(64) });
 export const newTeacher = z.object({ userId: id });
 export const readMark = z.object({ position: z.int().min(0) });
 export const toggle = z.object({ on: z.boolean() });
+export const queuedToggle = toggle.extend(claimedTimes);
 
 /** No `studentId` means everyone. A `dueAt` of null takes the extension back. */
 export const extension = z.object({ studentId: id.nullable().default(null), dueAt: instant.nullable() });

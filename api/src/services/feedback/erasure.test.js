@@ -68,3 +68,20 @@ test.each([0, 3 * HOUR, -3 * HOUR])("what was queued before the deletion stays a
   expect([await send(delivered), await send(queued), await send(write())]).toEqual(["data_deleted", "data_deleted", undefined]);
   expect(await course.thread(course.teacher)).toHaveLength(1);
 });
+
+test("a me too and an edit that were queued before the deletion stay away", async () => {
+  const course = await createTestCourse(api);
+  const [student, classmate] = course.students;
+  const own = await course.comment(student, null, "Own");
+  const question = await course.comment(classmate, own, "Question");
+  const writtenAt = api.clock.now().toISOString();
+  api.clock.advance(MINUTE);
+  await erase(student);
+
+  const sentAt = api.clock.now().toISOString();
+  const edit = { editId: randomUUID(), kind: "comment", body: "Back again", writtenAt, sentAt };
+  expect(await course.refusal(student, "editItem", { item: own, body: edit })).toBe("data_deleted");
+  expect(await course.refusal(student, "setMeToo", { item: question, body: { on: true, writtenAt, sentAt } })).toBe("data_deleted");
+  expect(await course.thread(classmate)).toMatchObject([{ body: "" }, { meTooCount: 0 }]);
+  expect((await course.data(student, "setMeToo", { item: question, body: { on: true, writtenAt: sentAt, sentAt } })).item.meTooCount).toBe(1);
+});

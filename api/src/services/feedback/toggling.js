@@ -1,5 +1,6 @@
 import { refusalToToggle } from "@els/core/feedback/permissions";
 import { enforce } from "./access.js";
+import { refuseIfErased } from "./content.js";
 import { announce, publish } from "./publishing.js";
 import { receiptFor, requireItem } from "./viewing.js";
 
@@ -19,4 +20,10 @@ export async function toggle(write, itemId, flag, on) {
     await (flag === "hidden" ? publish(write, itemId, { withReplies: true }) : announce(write, [itemId]));
   }
   return receiptFor(tx, viewer, itemId, now);
+}
+
+/** Unlike the teachers' marks, this one may have waited on a phone. */
+export async function setMeToo(write, itemId, input) {
+  await refuseIfErased(write, input);
+  return toggle(write, itemId, "meToo", input.on);
 }

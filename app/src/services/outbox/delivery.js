@@ -11,7 +11,6 @@ const ROUTES = { create: "createItem", edit: "editItem", delete: "deleteItem", m
 
 function bodyOf({ action, fields, writtenAt, passages }, now) {
   if (action === "delete") return undefined;
-  if (action === "meToo") return fields;
   return { ...fields, ...(passages && { passages }), writtenAt: new Date(writtenAt).toISOString(), sentAt: new Date(now).toISOString() };
 }
 

@@ -21,7 +21,7 @@ export const itemRoutes = defineRoutes("Items", {
   deleteItem: onItem("DELETE", "", "Delete one's own item within 24 hours", { reply: replies.receipt }),
   getPassages: onItem("GET", "/passages", "The full text of a transcript or submission", { reply: replies.fullText }),
   getEarlierTexts: onItem("GET", "/earlier-texts", "What a submission said before its edits", { reply: replies.earlierTexts }),
-  setMeToo: onItem("PUT", "/me-too", "Share a classmate's question (students)", toggling),
+  setMeToo: onItem("PUT", "/me-too", "Share a classmate's question (students)", { ...toggling, body: requests.queuedToggle }),
   setPinned: onItem("PUT", "/pinned", "Pin an item (teachers)", toggling),
   setHidden: onItem("PUT", "/hidden", "Hide a comment and its replies from classmates (teachers)", toggling),
   setAnswered: onItem("PUT", "/answered", "Mark a question answered (teachers)", toggling),
