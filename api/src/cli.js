@@ -53,11 +53,9 @@ program.command("serve").description("run the real server").action(serve);
 
 for (const definition of COMMANDS) {
   const command = program.command(definition.usage).description(definition.description);
-  for (const [flags, description] of Object.entries(definition.options ?? {})) command.option(flags, description);
   command.option("--demo", "act on the demo's data").action(async () => {
-    const { demo, ...options } = command.opts();
-    const order = { usage: definition.usage, args: command.processedArgs, options, cwd: process.cwd() };
-    console.log(await dispatch(order, readConfig(process.env, { demo }), definition));
+    const order = { usage: definition.usage, args: command.processedArgs, cwd: process.cwd() };
+    console.log(await dispatch(order, readConfig(process.env, command.opts()), definition));
   });
 }
 

@@ -3,6 +3,8 @@ model Study {
   title        String
   /// In upper case, without its dash.
   code         String         @unique
+  /// A closed code admits no one. It still names the study to the operator.
+  codeOpen     Boolean        @default(true)
   createdAt    DateTime       @db.Timestamptz(3)
   participants Participant[]
   sessions     StudySession[]
@@ -15,6 +17,8 @@ model Participant {
   userId      String         @unique @db.Uuid
   /// Where new records go. A record stays in the study that first received it.
   studyId     String         @db.Uuid
+  /// The code that they joined with. Showing them the study's present one would hand it to whoever came in by a leaked one.
+  code        String
   user        User           @relation(fields: [userId], references: [id])
   study       Study          @relation(fields: [studyId], references: [id])
   sessions    StudySession[]

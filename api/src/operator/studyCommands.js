@@ -4,7 +4,13 @@ import { MAX_TITLE_CHARS } from "@els/core/feedback/limits";
 import { formatStudyCode } from "@els/core/sync/studyCode";
 import { OperatorError } from "../operatorError.js";
 import { exportStudy } from "../services/study/exportStudy.js";
-import { createStudy, findStudyByCode, listStudies } from "../services/study/studies.js";
+import { closeStudyCode, createStudy, findStudyByCode, listStudies, renewStudyCode } from "../services/study/studies.js";
+
+async function requireStudy(db, code) {
+  const study = await findStudyByCode(db, code, { evenIfClosed: true });
+  if (!study) throw new OperatorError(`No study has the code "${code}". list-studies shows the codes.`);
+  return study;
+}
 
 export const createStudyCommand = {
   usage: "create-study <title>",
@@ -22,10 +28,33 @@ export const listStudiesCommand = {
   usage: "list-studies",
   description: "list the studies with their codes",
   async run({ db }) {
-    const lines = (await listStudies(db)).map(({ code, title, _count: { participants, sessions, moodEntries } }) =>
-      [formatStudyCode(code), title, `participants: ${participants}, sessions: ${sessions}, mood entries: ${moodEntries}`].join("\t"),
+    const lines = (await listStudies(db)).map(({ code, codeOpen, title, _count: { participants, sessions, moodEntries } }) =>
+      [
+        formatStudyCode(code),
+        codeOpen ? "open" : "closed",
+        title,
+        `participants: ${participants}, sessions: ${sessions}, mood entries: ${moodEntries}`,
+      ].join("\t"),
     );
     return lines.join("\n") || "There is no study yet. create-study makes one.";
+  },
+};
+
+export const closeStudyCodeCommand = {
+  usage: "close-study-code <code>",
+  description: "let no one else register or join with a study's code",
+  async run({ db, args: [code] }) {
+    const { title } = await closeStudyCode(db, (await requireStudy(db, code)).id);
+    return `No one else can join "${title}". Its participants go on syncing. renew-study-code opens it with a new code.`;
+  },
+};
+
+export const renewStudyCodeCommand = {
+  usage: "renew-study-code <code>",
+  description: "replace a study's code with a new, open one",
+  async run({ db, args: [old] }) {
+    const { title, code } = await renewStudyCode(db, (await requireStudy(db, old)).id);
+    return `The old code admits no one now. Participants go on syncing. Give new participants of "${title}" this code:\n${formatStudyCode(code)}`;
   },
 };
 
@@ -33,8 +62,7 @@ export const exportStudyCommand = {
   usage: "export-study <code> <folder>",
   description: "write a study's data as CSV files under pseudonyms, with a codebook, to a new folder",
   async run({ db, args: [code, typed], resolvePath }) {
-    const study = await findStudyByCode(db, code);
-    if (!study) throw new OperatorError(`No study has the code "${code}". list-studies shows the codes.`);
+    const study = await requireStudy(db, code);
     const folder = resolvePath(typed);
     if (existsSync(folder)) throw new OperatorError(`${folder} exists already. Name a new folder.`);
     const rows = await exportStudy(db, study.id, folder).catch((error) => {

@@ -10,7 +10,7 @@ import { findInvitation, spendInvitation } from "./invitations.js";
 const ADMISSIONS = [
   { role: "teacher", find: findInvitation, admit: (tx, { found }) => spendInvitation(tx, found) },
   { role: "student", find: findCourseByJoinCode, admit: (tx, { found, userId, now }) => enrol(tx, { courseId: found.id, userId, now }) },
-  { role: "student", find: findStudyByCode, admit: (tx, { found, userId }) => enterStudy(tx, { studyId: found.id, userId }) },
+  { role: "student", find: (db, code) => findStudyByCode(db, code), admit: (tx, { found, userId }) => enterStudy(tx, { studyId: found.id, userId }) },
 ];
 
 export async function findAdmission(db, typedCode, now) {

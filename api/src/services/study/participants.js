@@ -7,14 +7,14 @@ export const pseudonymOf = (participantId, studyId) =>
 
 export function enterStudy(db, { studyId, userId }) {
   return db.$executeRaw`
-    INSERT INTO "Participant" (id, "userId", "studyId") VALUES (${randomUUID()}::uuid, ${userId}::uuid, ${studyId}::uuid)
-    ON CONFLICT ("userId") DO UPDATE SET "studyId" = excluded."studyId"`;
+    INSERT INTO "Participant" (id, "userId", "studyId", code) SELECT ${randomUUID()}::uuid, ${userId}::uuid, id, code FROM "Study" WHERE id = ${studyId}::uuid
+    ON CONFLICT ("userId") DO UPDATE SET "studyId" = excluded."studyId", code = excluded.code`;
 }
 
 /** One statement, so that a participant made after a deletion is never seen without that deletion. */
 export async function describeParticipation(db, userId, now) {
   const [{ id, studyId, title, code, erasedAt }] = await db.$queryRaw`
-    SELECT p.id, p."studyId", s.title, s.code, e."erasedAt" FROM "User" u
+    SELECT p.id, p."studyId", s.title, p.code, e."erasedAt" FROM "User" u
     LEFT JOIN "Participant" p ON p."userId" = u.id LEFT JOIN "Study" s ON s.id = p."studyId" LEFT JOIN "StudyErasure" e ON e."userId" = u.id
     WHERE u.id = ${userId}::uuid`;
   return {
