@@ -1,7 +1,18 @@
 import Database from "better-sqlite3";
 
-// better-sqlite3 binds every number as REAL; expo-sqlite binds whole numbers and booleans as INTEGER.
-const bindable = (value) => (Number.isSafeInteger(value) || typeof value === "boolean" ? BigInt(value) : value);
+/** As on an iPhone, where every number binds as REAL and text ends at a NUL. Android and the web bind whole numbers as INTEGER. */
+function bindable(value) {
+  if (typeof value === "boolean") return Number(value);
+  if (typeof value === "string") return value.includes("\0") ? value.slice(0, value.indexOf("\0")) : value;
+  // An empty blob has no address, which SQLite takes for NULL.
+  return value?.byteLength === 0 ? null : (value ?? null);
+}
+
+/** Blobs arrive as plain Uint8Arrays. A Buffer has more methods, and its `slice` doesn't copy. */
+function withPlainBlobs(row) {
+  for (const name in row) if (Buffer.isBuffer(row[name])) row[name] = new Uint8Array(row[name].buffer, row[name].byteOffset, row[name].length);
+  return row;
+}
 
 /** Real SQLite behind expo-sqlite's async interface. `raw` is the better-sqlite3 handle. */
 export function openNodeSqlite(path = ":memory:") {
@@ -16,8 +27,8 @@ export function openNodeSqlite(path = ":memory:") {
   return {
     raw,
     execAsync: async (sql) => void raw.exec(sql),
-    getAllAsync: async (sql, params) => prepared(sql).all(params.map(bindable)),
-    getFirstAsync: async (sql, params) => prepared(sql).get(params.map(bindable)) ?? null,
+    getAllAsync: async (sql, params) => prepared(sql).all(params.map(bindable)).map(withPlainBlobs),
+    getFirstAsync: async (sql, params) => withPlainBlobs(prepared(sql).get(params.map(bindable)) ?? null),
     async runAsync(sql, params) {
       const { changes, lastInsertRowid } = prepared(sql).run(params.map(bindable));
       return { changes, lastInsertRowId: Number(lastInsertRowid) };
