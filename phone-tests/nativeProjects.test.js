@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { cpSync, readFileSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
 import { before, test } from "node:test";
 import { APP_FOLDER } from "../scripts/expo.js";
@@ -30,6 +30,11 @@ test("Android records in a foreground service for a connected device", () => {
   for (const name of ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_CONNECTED_DEVICE", "WAKE_LOCK", "POST_NOTIFICATIONS"]) {
     assert.match(manifestTag(name), /^<uses-permission/, name);
   }
+});
+
+test("Android has the icon that the service's notification names", () => {
+  const [, name] = readFileSync(join(APP_FOLDER, "src/platform/background.js"), "utf8").match(/taskIcon: \{ name: "(\w+)", type: "mipmap"/);
+  assert.ok(existsSync(join(project, `android/app/src/main/res/mipmap-xhdpi/${name}.webp`)));
 });
 
 test("Android neither backs up nor transfers the app's data", () => {

@@ -7,16 +7,18 @@ const START_TIMEOUT_MS = 10_000;
 
 /** Resolves once the service runs. Android ends an app that stops its service any earlier. */
 function startService(options) {
+  let timer;
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error("The background service didn't start.")), START_TIMEOUT_MS);
+    timer = setTimeout(() => reject(new Error("The background service didn't start.")), START_TIMEOUT_MS);
     // The task only has to last until `stop()`. The recording itself runs in the app.
-    const task = () =>
-      new Promise(() => {
-        clearTimeout(timer);
-        resolve();
-      });
+    const task = () => new Promise(() => resolve());
     BackgroundService.start(task, options).catch(reject);
-  });
+  }).finally(() => clearTimeout(timer));
+}
+
+async function askToShow(notice) {
+  const answer = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  if (answer === PermissionsAndroid.RESULTS.GRANTED) await BackgroundService.updateNotification(notice);
 }
 
 /** Keeps a recording alive behind a locked Android screen. iOS needs nothing: it wakes the app for each reading. */
@@ -31,18 +33,22 @@ export function createBackground({ texts }) {
     await startService({
       ...notice,
       taskName: "recording",
-      taskIcon: { name: "ic_launcher", type: "mipmap" },
+      // The mark alone: the status bar draws only a shape, and an adaptive icon there crashes Android 8.0.
+      taskIcon: { name: "ic_launcher_foreground", type: "mipmap" },
       foregroundServiceType: ["connectedDevice"],
     });
-    if (Platform.Version < ANDROID_13) return;
-    // A refusal only hides the notification.
-    const answer = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-    if (answer === PermissionsAndroid.RESULTS.GRANTED) await BackgroundService.updateNotification(notice);
+    // A refusal or a failure only hides the notification.
+    if (Platform.Version >= ANDROID_13) await askToShow(notice).catch(() => {});
   }
 
   async function stop() {
     if (BackgroundService.isRunning()) await BackgroundService.stop();
   }
 
-  return { start: () => enqueue(start), stop: () => enqueue(stop) };
+  return {
+    start: () => enqueue(start),
+    stop: () => enqueue(stop),
+    /** The service holds a wake lock and keeps timers running. */
+    keepsAwake: () => BackgroundService.isRunning(),
+  };
 }
