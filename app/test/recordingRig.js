@@ -8,23 +8,25 @@ import { createSettings } from "@/services/settings";
 import { createFakeClock } from "./fakeClock";
 import { openNodeSqlite } from "./nodeSqlite";
 
-/** The app's recording code on real SQLite, a fake clock and the simulated ring. Other options go to the simulated ring. */
+/** The app's recording code on real SQLite, a fake clock and the simulated ring. The phone is an iPhone, unless `android`. Other options go to the simulated ring. */
 export async function createRig({
   clock = createFakeClock(),
   sqlite = openNodeSqlite(),
   rateHz = 5,
   consent = true,
   accountId = null,
+  android = false,
   ...ringOptions
 } = {}) {
   const db = await openDatabase(sqlite);
   const settings = await createSettings({ db, clock });
   await settings.update({ samplingRateHz: rateHz });
   if (consent) await settings.giveConsent();
-  const bluetooth = createSimulatedBluetooth({ clock: clock.outside, ...ringOptions });
+  const bluetooth = createSimulatedBluetooth({ clock: clock.outside, android, ...ringOptions });
   const { simulator } = bluetooth;
   const background = {
     running: false,
+    keepsAwake: () => android && background.running,
     start: async () => void (background.running = true),
     stop: async () => void (background.running = false),
   };

@@ -7,7 +7,7 @@ import { createRecorder } from "./createRecorder";
 /** Builds the ring, the recorder and the journal. It closes a session that a kill left open, and doesn't wait for the ring. */
 export async function createRecording({ db, clock, settings, bluetooth, background, lastAccountId }) {
   const time = createSessionTime(clock);
-  const { ring, feed } = await createRing({ db, clock, time, settings, bluetooth });
+  const { ring, feed } = await createRing({ db, clock, time, staysAwake: background.keepsAwake, settings, bluetooth });
   const recorder = await createRecorder({ db, clock, time, settings, ring, feed, background, simulated: bluetooth.simulated, lastAccountId });
   const journal = createJournal({ db, clock, settings, recorder, lastAccountId });
   feed.reconnectPaired();

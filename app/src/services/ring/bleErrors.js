@@ -6,10 +6,8 @@ export const BLE_ERRORS = {
   poweredOff: 102,
   connectionFailed: 200,
   disconnected: 201,
-  alreadyConnected: 203,
   notConnected: 205,
   serviceNotFound: 302,
-  servicesNotDiscovered: 303,
   characteristicNotFound: 404,
   locationOff: 601,
 };

@@ -7,7 +7,7 @@ const BATTERY_MS = 300_000;
 const NOT_A_RING = [BLE_ERRORS.serviceNotFound, BLE_ERRORS.characteristicNotFound];
 
 /** Runs the store's `link`: connecting, noticing a drop, reconnecting. `onDetails` hears of firmware and battery, `onReading` of believable readings. */
-export function createConnection({ bluetooth, clock, time, settings, store, tuner, onDetails, onReading }) {
+export function createConnection({ bluetooth, clock, time, staysAwake, settings, store, tuner, onDetails, onReading }) {
   // The connection, or the attempt under way. Whatever an earlier link still reports is ignored.
   let current = null;
   let retries = null;
@@ -98,7 +98,7 @@ export function createConnection({ bluetooth, clock, time, settings, store, tune
   function keepTrying(id, link) {
     closeLink();
     target = id;
-    retries = startRetries({ clock, attempt: retry, giveUp });
+    retries = startRetries({ clock, staysAwake, attempt: retry, giveUp });
     store.set({ link, connectingId: id, wear: null, error: null });
     retry();
   }

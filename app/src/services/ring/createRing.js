@@ -6,7 +6,7 @@ import { createScanner } from "./scanner";
 import { createTuner } from "./tuner";
 
 /** Returns `ring` for the screens, and `feed` for the recorder. A failure shows in the state's `radio` or `error`. */
-export async function createRing({ db, clock, time, settings, bluetooth }) {
+export async function createRing({ db, clock, time, settings, bluetooth, staysAwake = () => false }) {
   const store = createStore({
     radio: "unknown",
     scanning: false,
@@ -34,7 +34,7 @@ export async function createRing({ db, clock, time, settings, bluetooth }) {
   const scanner = createScanner({ bluetooth, radio, clock, store });
   const tuner = createTuner({ clock, time, store });
   const onReading = (reading) => readingListener(reading);
-  const connection = createConnection({ bluetooth, clock, time, settings, store, tuner, onDetails: remember, onReading });
+  const connection = createConnection({ bluetooth, clock, time, staysAwake, settings, store, tuner, onDetails: remember, onReading });
 
   const ring = {
     get: store.get,

@@ -1,4 +1,3 @@
-import { BLE_ERRORS } from "./bleErrors";
 import * as nuanic from "./nuanic";
 
 const { CHARACTERISTICS, MODES, RING_RATES } = nuanic;
@@ -39,10 +38,7 @@ export function createLink({ manager, id, onReading, onWear, onDrop }) {
   return {
     /** Without a `timeout`, iOS keeps the attempt pending until the ring is back, even while the app is suspended. */
     async connect(options) {
-      await whileOpen(() => manager.connectToDevice(id, options)).catch((error) => {
-        // iOS hands a restored connection back as it is.
-        if (error.errorCode !== BLE_ERRORS.alreadyConnected) throw error;
-      });
+      await whileOpen(() => manager.connectToDevice(id, options));
       reached = true;
       whileOpen(() => subscriptions.push(manager.onDeviceDisconnected(id, dropped)));
       await manager.discoverAllServicesAndCharacteristicsForDevice(id);
@@ -75,7 +71,7 @@ export function createLink({ manager, id, onReading, onWear, onDrop }) {
       if (closed) return;
       closed = true;
       subscriptions.forEach((subscription) => subscription.remove());
-      // This fails when the connection is already gone.
+      // This fails when the connection is already gone, and on iOS also when it ends an attempt.
       await manager.cancelDeviceConnection(id).catch(() => {});
     },
   };

@@ -84,6 +84,15 @@ describe("pairing", () => {
     expect(next.ring.get()).toMatchObject({ link: "disconnected", radio: "on" });
   });
 
+  test.each([false, true])("a connection that outlived the app is taken over (android: %s)", async (android) => {
+    const rig = await createRig({ android });
+    await rig.ring.startScan();
+    await rig.bluetooth.manager().connectToDevice("simulated-ring");
+    await rig.ring.connect("simulated-ring");
+    await rig.clock.advance(1000);
+    expect(rig.recorder.get().status).toBe("live");
+  });
+
   test("a ring that doesn't answer is not paired", async () => {
     const { ring, simulator, clock } = await createRig();
     await ring.startScan();
@@ -133,7 +142,7 @@ describe("pairing", () => {
 
 describe("reconnecting", () => {
   test("where attempts fail at once, it tries every 5 s for 2 minutes", async () => {
-    const rig = await createRig({ failsFast: true });
+    const rig = await createRig({ android: true });
     await rig.pair();
     const attempts = [];
     const manager = rig.bluetooth.manager();
@@ -160,10 +169,21 @@ describe("reconnecting", () => {
     expect(rig.recorder.get()).toMatchObject({ status: "live", session });
   });
 
-  test("a drop or a Disconnect at any step of connecting leaves one clean outcome", async () => {
+  test("on Android a clock set forward doesn't use up the 2 minutes", async () => {
+    const rig = await createRig({ android: true });
+    const session = await rig.record();
+    rig.simulator.setPowered(false);
+    rig.clock.jump(3_600_000);
+    await rig.clock.advance(100_000);
+    rig.simulator.setPowered(true);
+    await rig.clock.advance(6000);
+    expect(rig.recorder.get()).toMatchObject({ status: "live", session });
+  });
+
+  test.each([false, true])("a drop or a Disconnect at any step of connecting leaves one clean outcome (android: %s)", async (android) => {
     for (let steps = 0; steps < 120; steps += 3) {
       for (const act of ["drop", "disconnect"]) {
-        const rig = await createRig({ signal: null });
+        const rig = await createRig({ signal: null, android });
         await rig.pair();
         rig.clock.timersFrozen = true;
         rig.simulator.drop();
