@@ -1,8 +1,7 @@
 import { isOpenQuestion } from "@els/core/feedback/questions";
 import { searchTextOf } from "@els/core/feedback/search";
 import { HELD_STAMP } from "@/entities/unsentItems";
-
-export const AMONG = "IN (SELECT value FROM json_each(?))";
+import { AMONG } from "./rows";
 
 const COLUMNS = "course, id, parent_id, kind, position, stamp, author_id, mine, deleted, pinned, open_question, search_text, json".split(", ");
 const ROW = `(${COLUMNS.map(() => "?").join(", ")})`;

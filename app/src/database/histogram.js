@@ -1,19 +1,17 @@
-// The histogram of the last 7 days, stored as a whole and by the hour, so that old hours leave without their samples being read.
+// The histogram of the last 7 days, stored by the hour, so that old hours leave without their samples being read.
 // A minute's `in_histogram` says whether it is counted, and changes in the same transaction as the bins.
 import { floorTo, HOUR_MS, slotMs } from "@els/core/samples/limits";
 import { unpackMinute } from "@els/core/samples/packedMinute";
 import { addPage, addToHistogram, rangeOfHistogram, rangeWindow, totalOf } from "@/entities/edaHistogram";
-import { writeRows } from "./rows";
+import { AMONG, writeRows } from "./rows";
 
-const WHOLE = -1;
 const CHUNK_MINUTES = 500;
-const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
 const binsOf = (blob) => new Int32Array(new Uint8Array(blob).buffer);
 
 /** Adds the stored pages to `changes`, and stores the sums. */
 async function applyChanges(tx, hourTs, changes) {
-  const stored = await tx.all(`SELECT page, bins FROM histogram_pages WHERE hour_ts = ? AND page ${IN_LIST}`, [
+  const stored = await tx.all(`SELECT page, bins FROM histogram_pages WHERE hour_ts = ? AND page ${AMONG}`, [
     hourTs,
     JSON.stringify([...changes.keys()]),
   ]);
@@ -33,38 +31,39 @@ async function setCounted(tx, counted, where, params) {
       if (!hours.has(hourTs)) hours.set(hourTs, new Map());
       addToHistogram(hours.get(hourTs), unpackMinute(data, rateHz).edas, counted ? slotMs(rateHz) : -slotMs(rateHz));
     }
-    const whole = new Map();
-    for (const [hourTs, pages] of hours) {
-      pages.forEach((bins, page) => addPage(whole, page, bins));
-      await applyChanges(tx, hourTs, pages);
-    }
-    await applyChanges(tx, WHOLE, whole);
-    await tx.run(`UPDATE minutes SET in_histogram = ? WHERE id ${IN_LIST}`, [counted ? 1 : 0, JSON.stringify(minutes.map(({ id }) => id))]);
+    for (const [hourTs, pages] of hours) await applyChanges(tx, hourTs, pages);
+    await tx.run(`UPDATE minutes SET in_histogram = ? WHERE id ${AMONG}`, [counted ? 1 : 0, JSON.stringify(minutes.map(({ id }) => id))]);
   }
 }
 
-async function expireHoursBefore(tx, from) {
-  const expired = "FROM histogram_pages WHERE hour_ts > ? AND hour_ts < ?";
-  const pages = await tx.all(`SELECT page, bins ${expired}`, [WHOLE, from]);
-  if (!pages.length) return;
-  const changes = new Map();
-  for (const { page, bins } of pages) addPage(changes, page, binsOf(bins), -1);
-  await applyChanges(tx, WHOLE, changes);
-  await tx.run(`DELETE ${expired}`, [WHOLE, from]);
-  await tx.run("UPDATE minutes SET in_histogram = 0 WHERE in_histogram = 1 AND start_ts < ?", [from]);
+/** No read counts an hour before `from`, so one of them goes at a time, and the first minute after a long pause costs no more than another. */
+async function dropOldestHourBefore(tx, from) {
+  const { hourTs } = await tx.first("SELECT MIN(hour_ts) AS hourTs FROM histogram_pages");
+  if (hourTs === null || hourTs >= from) return;
+  await tx.run("DELETE FROM histogram_pages WHERE hour_ts = ?", [hourTs]);
+  await tx.run("UPDATE minutes SET in_histogram = 0 WHERE in_histogram = 1 AND start_ts < ?", [hourTs + HOUR_MS]);
+}
+
+async function sumPage(tx, page, from) {
+  const sum = new Map();
+  for (const { bins } of await tx.all("SELECT bins FROM histogram_pages WHERE page = ? AND hour_ts >= ?", [page, from]))
+    addPage(sum, page, binsOf(bins));
+  return sum.get(page);
 }
 
 /** The user's stress range for the minute that starts at `startTs`. It moves the histogram there, so it needs a write transaction. */
 export async function advanceRange(tx, startTs) {
   const { from, to } = rangeWindow(startTs);
-  await expireHoursBefore(tx, from);
+  await dropOldestHourBefore(tx, from);
   // Only after the phone's clock was set back.
   await setCounted(tx, false, "in_histogram = 1 AND start_ts >= ?", [to]);
   await setCounted(tx, true, "in_histogram = 0 AND start_ts >= ? AND start_ts < ?", [from, to]);
 
-  const totals = await tx.all("SELECT page, recorded_ms AS recordedMs FROM histogram_pages WHERE hour_ts = ? ORDER BY page", [WHOLE]);
-  const readPage = (page) => tx.first("SELECT bins FROM histogram_pages WHERE hour_ts = ? AND page = ?", [WHOLE, page]);
-  return rangeOfHistogram(totals, async (page) => binsOf((await readPage(page)).bins));
+  const totals = await tx.all(
+    "SELECT page, SUM(recorded_ms) AS recordedMs FROM histogram_pages INDEXED BY histogram_totals WHERE hour_ts >= ? GROUP BY page ORDER BY page",
+    [from],
+  );
+  return rangeOfHistogram(totals, (page) => sumPage(tx, page, from));
 }
 
 // The plus keeps SQLite on the session's index.

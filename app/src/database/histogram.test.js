@@ -4,6 +4,7 @@ import { createRandom } from "@/services/demo/edaSignal";
 import { createRig } from "@test/recordingRig";
 import { storeSession } from "@test/storedSessions";
 import { advanceRange } from "./histogram";
+import { migrate, MIGRATIONS } from "./migrations";
 
 const START = Date.parse("2027-01-04T07:40:00Z");
 const rangeAt = (db, ts) => db.write([], (tx) => advanceRange(tx, ts));
@@ -63,6 +64,25 @@ test("the range is learnt after ten minutes, follows a clock that is set back, a
   expect(await rangeAt(db, START + 10 * MINUTE_MS)).toEqual(near(2, 2));
   expect(await rangeAt(db, START + 4 * DAY_MS)).toEqual(near(2, 6));
   expect(await rangeAt(db, START + 8 * DAY_MS)).toEqual(near(4, 4));
+  expect(await rangeAt(db, START + 4 * DAY_MS)).toEqual(near(2, 6));
+  expect(await rangeAt(db, START + 8 * DAY_MS)).toEqual(near(4, 4));
   expect(await rangeAt(db, START + 11 * DAY_MS)).toEqual(STARTING_RANGE);
+  expect(await rangeAt(db, START + 11 * DAY_MS + MINUTE_MS)).toEqual(STARTING_RANGE);
+  expect(await rangeAt(db, START + 11 * DAY_MS + 2 * MINUTE_MS)).toEqual(STARTING_RANGE);
   expect(await db.all("SELECT * FROM histogram_pages")).toEqual([]);
+});
+
+test("a database of the first format, which kept the sum of all hours, keeps its range", async () => {
+  const { db } = await createRig();
+  await storeSession(db, { startedAt: START, minutes: 15, microS: (seconds) => (seconds < 600 ? 2 : 6) });
+  const range = await rangeAt(db, START + HOUR_MS);
+  const pages = await db.all("SELECT * FROM histogram_pages");
+  await db.write([], (tx) =>
+    tx.exec(`DROP INDEX histogram_totals; PRAGMA user_version = 1;
+      INSERT INTO histogram_pages SELECT -1, page, recorded_ms, bins FROM histogram_pages`),
+  );
+  await migrate(db, MIGRATIONS.slice(0, 2));
+
+  expect(await rangeAt(db, START + HOUR_MS)).toEqual(range);
+  expect(await db.all("SELECT * FROM histogram_pages")).toEqual(pages);
 });

@@ -1,6 +1,6 @@
 import { MAX_REPLY_DEPTH } from "@els/core/feedback/limits";
 import { HELD_STAMP, UNSENT_POSITION } from "@/entities/unsentItems";
-import { AMONG } from "./courseItems";
+import { AMONG } from "./rows";
 
 async function select(tx, course, rest, params = [], index = "") {
   const rows = await tx.all(`SELECT json FROM course_items ${index && `INDEXED BY ${index}`} WHERE course = ? AND ${rest}`, [course, ...params]);
@@ -18,8 +18,8 @@ export const submissionsBy = (tx, course, assignmentId, authorId) =>
   select(tx, course, "parent_id = ? AND kind = 'submission' AND author_id = ?", [assignmentId, authorId]).then(byPosition);
 
 /** The newest `limit` items with `from` <= position < `before`, newest first. */
-export function newestItems(tx, course, { kinds, topLevel, from, before, limit }) {
-  const filters = [kinds && `kind ${AMONG}`, topLevel && "parent_id IS NULL", "position >= ?", "position < ?"].filter(Boolean);
+export function newestItems(tx, course, { kinds, from, before, limit }) {
+  const filters = [kinds && `kind ${AMONG}`, "position >= ?", "position < ?"].filter(Boolean);
   const params = [...(kinds ? [JSON.stringify(kinds)] : []), from, before, limit];
   return select(tx, course, `${filters.join(" AND ")} ORDER BY position DESC LIMIT ?`, params, "items_in_order");
 }
@@ -56,6 +56,13 @@ export async function commentsBelow(tx, course, id) {
 export async function countCommentsBelow(tx, course, ids) {
   const sql = `${COMMENTS_BELOW} SELECT root, count(*) AS count FROM below WHERE counts GROUP BY root`;
   return new Map((await tx.all(sql, [JSON.stringify(ids), course])).map((row) => [row.root, row.count]));
+}
+
+/** The assignments to which the user has sent nothing. */
+export function assignmentsToHandIn(tx, course) {
+  const handedIn = `SELECT 1 FROM course_items work WHERE work.course = course_items.course AND work.parent_id = course_items.id
+    AND work.kind = 'submission' AND work.mine AND NOT work.deleted AND work.stamp <> ${HELD_STAMP}`;
+  return select(tx, course, `kind = 'assignment' AND NOT deleted AND stamp <> ${HELD_STAMP} AND NOT EXISTS (${handedIn})`, [], "items_in_order");
 }
 
 export async function countUnread(tx, course, readUpTo) {

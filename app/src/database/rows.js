@@ -1,6 +1,9 @@
 // Old SQLite builds take at most 999 parameters in a statement.
 const MAX_PARAMETERS = 999;
 
+/** Takes a JSON array as its one parameter. */
+export const AMONG = "IN (SELECT value FROM json_each(?))";
+
 /** "(?, ?), (?, ?)" for two rows of two values. */
 export const placeholdersFor = (rows) => rows.map((row) => `(${row.map(() => "?").join(", ")})`).join(", ");
 

@@ -16,10 +16,9 @@ function pageOf(pages, page) {
   return pages.get(page);
 }
 
-/** Adds one page's `bins` to `pages`, or with a `sign` of -1 subtracts them. */
-export function addPage(pages, page, bins, sign = 1) {
+export function addPage(pages, page, bins) {
   const sum = pageOf(pages, page);
-  for (let bin = 0, { length } = bins; bin < length; bin++) sum[bin] += sign * bins[bin];
+  for (let bin = 0, { length } = bins; bin < length; bin++) sum[bin] += bins[bin];
 }
 
 /** Adds samples of `weightMs` each (negative to remove them) to `pages`, a Map from page number to bins. */

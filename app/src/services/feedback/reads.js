@@ -1,3 +1,4 @@
+import { isLate } from "@els/core/feedback/deadlines";
 import { PAGE_SIZE } from "@els/core/feedback/limits";
 import { openQuestions as rankQuestions } from "@els/core/feedback/questions";
 import * as queries from "@/database/itemQueries";
@@ -10,6 +11,14 @@ const isComplete = (course) => course.cursor !== null && course.missingBefore ==
 const countItems = (entries) => new Set(entries.map((entry) => entry.itemId)).size;
 const unsentWrites = async ({ tx, course }) => (await entriesOfCourse(tx, course.ref)).filter((entry) => entry.action !== "meToo");
 
+/** The server's, until that has passed. Without a signal the copy then tells what follows it. */
+async function nextDue({ tx, course: { ref, details }, now }) {
+  if (!details.nextDue || !isLate(now, details.nextDue.dueAt)) return details.nextDue;
+  const ahead = (await queries.assignmentsToHandIn(tx, ref)).filter(({ effectiveDueAt }) => effectiveDueAt && !isLate(now, effectiveDueAt));
+  const [first] = ahead.sort((a, b) => Date.parse(a.effectiveDueAt) - Date.parse(b.effectiveDueAt));
+  return first ? { itemId: first.id, title: first.title, dueAt: first.effectiveDueAt } : null;
+}
+
 export async function course(scope) {
   const { ref, details, member, readUpTo } = scope.course;
   const writes = await unsentWrites(scope);
@@ -20,16 +29,16 @@ export async function course(scope) {
     member,
     readUpTo,
     unreadCount: countedHere ? await queries.countUnread(scope.tx, ref, readUpTo) : details.unreadCount,
-    nextDue: details.nextDue && Date.parse(details.nextDue.dueAt) >= scope.now ? details.nextDue : null,
+    nextDue: await nextDue(scope),
     pendingCount: countItems(writes) - failedCount,
     failedCount,
   };
 }
 
-export async function thread(scope, { kinds, topLevel = false, before = Number.MAX_SAFE_INTEGER, limit = PAGE_SIZE } = {}) {
+export async function thread(scope, { kinds, before = Number.MAX_SAFE_INTEGER, limit = PAGE_SIZE } = {}) {
   const { ref, member, cursor, missingBefore } = scope.course;
   // While older pages are on their way, an old item that has just changed would stand after a gap.
-  const newest = await queries.newestItems(scope.tx, ref, { kinds, topLevel, from: missingBefore ?? 0, before, limit: limit + 1 });
+  const newest = await queries.newestItems(scope.tx, ref, { kinds, from: missingBefore ?? 0, before, limit: limit + 1 });
   return {
     items: await viewsOf(scope, newest.slice(0, limit).reverse()),
     hasOlder: newest.length > limit,
