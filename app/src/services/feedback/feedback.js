@@ -7,6 +7,7 @@ import { COURSES, DRAFTS, FEEDBACK_TOPICS, ITEMS } from "@/entities/feedbackTopi
 import { BackendError } from "@/services/backend/errors";
 import * as queue from "@/services/outbox/queue";
 import { createStore } from "@/services/store";
+import { createDraftWriter } from "./draftWriter";
 import { createFetchedReads, ifQuick } from "./fetchedReads";
 import { createOnlineActs } from "./onlineActs";
 import * as reads from "./reads";
@@ -72,6 +73,7 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
 
   async function enqueue(courseId, step, args, { draftKeys = [] } = {}) {
     const { user, sender } = signedIn();
+    if (draftKeys.length) draftWriter.closeWaiting();
     const result = await writeIn(draftKeys.length ? [ITEMS, DRAFTS] : [ITEMS], user, courseId, async (scope) => {
       for (const key of draftKeys) await drafts.dropDraft(scope.tx, scope.course.ref, key);
       return step(scope, ...args);
@@ -82,6 +84,7 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
 
   // A form that closes because the sign-in has just ended still saves into that account.
   const keep = (topics, courseId, work) => writeIn(topics, { id: account.lastAccountId() }, courseId, work);
+  const draftWriter = createDraftWriter({ keep, lastAccountId: account.lastAccountId });
   const fetched = (name) => async (courseId, itemId) => signedIn().fetched[name](courseId, itemId);
   const searchHere = reading(search, NO_HITS);
 
@@ -109,7 +112,7 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
     /** (courseId) -> COURSE or null */
     course: reading(reads.course, null),
     /**
-     * (courseId, { kinds, topLevel, limit, before }) -> `{ items, hasOlder, loaded, complete }`: the newest `limit` ITEMs below the
+     * (courseId, { kinds, limit, before }) -> `{ items, hasOlder, loaded, complete }`: the newest `limit` ITEMs below the
      * position `before`, oldest first. `loaded` is false until the first page is on the phone, `complete` until all are.
      */
     thread: reading(reads.thread, NO_THREAD),
@@ -172,8 +175,8 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
     draft: reading(({ tx, course }, key) => drafts.readDraft(tx, course.ref, key), null),
     /** (courseId) -> [{ key, savedAt, value }], newest first */
     drafts: reading(({ tx, course }) => drafts.listDrafts(tx, course.ref), []),
-    saveDraft: (courseId, key, value) => keep([DRAFTS], courseId, ({ tx, course, now }) => drafts.saveDraft(tx, course.ref, key, value, now)),
-    clearDraft: (courseId, key) => keep([DRAFTS], courseId, ({ tx, course }) => drafts.dropDraft(tx, course.ref, key)),
+    saveDraft: draftWriter.write,
+    clearDraft: (courseId, key) => draftWriter.write(courseId, key, null),
     /** (courseId, itemId) -> what the reader saved for that transcript, or null. It never leaves the phone. */
     readingPlace: reading(({ tx, course }, itemId) => drafts.readPlace(tx, course.ref, itemId), null),
     saveReadingPlace: (courseId, itemId, place) => keep([], courseId, ({ tx, course }) => drafts.savePlace(tx, course.ref, itemId, place)),
