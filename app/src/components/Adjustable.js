@@ -14,7 +14,8 @@ export function Adjustable({ label, min, max, value, valueText, onChange, ...res
   return (
     <View
       accessible
-      role="slider"
+      // With role="slider", VoiceOver offers no swipe to adjust it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={min}

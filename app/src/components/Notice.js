@@ -1,4 +1,5 @@
 import { useColors } from "@/context/AppearanceContext";
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { textRoleOn } from "@/theme/colors";
 import { RADIUS } from "@/theme/sizes";
 import { Button } from "./Button";
@@ -9,6 +10,7 @@ import { TONES } from "./tones";
 
 /** A banner that screen readers announce. `action` is `{ label, onPress }`. */
 export function Notice({ tone = "info", icon = TONES[tone].icon, title, text, action }) {
+  useAnnouncement(tone === "error" && [title, text].filter(Boolean).join(". "));
   const { fill } = TONES[tone];
   const ink = textRoleOn(fill);
   const look = { alignItems: "flex-start", padding: 12, borderRadius: RADIUS.group, backgroundColor: useColors()[fill] };

@@ -2,6 +2,8 @@ import { useMemo, useState } from "react";
 import { Snackbar } from "react-native-paper";
 import { useWording } from "@/context/AppearanceContext";
 import { PromptContext } from "@/context/PromptContext";
+import { systemConfirm } from "@/platform/dialogs";
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { COLUMN, RADIUS, TAB_BAR } from "@/theme/sizes";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
@@ -14,7 +16,11 @@ export function PromptProvider({ children }) {
   const { t } = useWording();
   const [question, setQuestion] = useState(null);
   const [message, setMessage] = useState(null);
-  const prompts = useMemo(() => ({ confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })), notify: setMessage }), []);
+  useAnnouncement(message);
+  const prompts = useMemo(() => {
+    const ask = systemConfirm ?? ((asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })));
+    return { confirm: (asked) => ask({ ...asked, cancelLabel: asked.cancelLabel ?? t("common.cancel") }), notify: setMessage };
+  }, [t]);
 
   function answer(confirmed) {
     setQuestion(null);
@@ -27,7 +33,7 @@ export function PromptProvider({ children }) {
       {question && (
         <Sheet title={question.title} onClose={() => answer(false)}>
           <Text>{question.body}</Text>
-          <Button kind="outlined" label={question.cancelLabel ?? t("common.cancel")} onPress={() => answer(false)} />
+          <Button kind="outlined" label={question.cancelLabel} onPress={() => answer(false)} />
           <Button tone={question.destructive ? "error" : "primary"} label={question.confirmLabel} onPress={() => answer(true)} />
         </Sheet>
       )}

@@ -1,7 +1,8 @@
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Surface } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/context/AppearanceContext";
+import { Dialog } from "@/platform/dialogs";
 import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { GUTTER, RADIUS } from "@/theme/sizes";
 import { Text } from "./Text";
@@ -14,7 +15,7 @@ export function Sheet({ title, onClose, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.backdrop }}>
         <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Surface mode="flat" style={styles.panel}>
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, children }) {
           </Surface>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -8,6 +8,7 @@ import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useAppearanceChoices } from "@/hooks/useAppearanceChoices";
+import { useBackButton } from "@/platform/useBackButton";
 import { ConsentText } from "./ConsentText";
 import { StepHeader } from "./StepHeader";
 
@@ -20,6 +21,8 @@ export function OnboardingScreen() {
   const [index, setIndex] = useState(0);
   const steps = environment.canRecord ? STEPS : STEPS.slice(0, 2);
   const step = steps[index];
+  const back = () => setIndex(index - 1);
+  useBackButton(index > 0 ? back : null);
 
   const finish = () => settings.update({ language, onboardedAt: clock.now() });
   const advance = () => (index + 1 < steps.length ? setIndex(index + 1) : finish());
@@ -44,7 +47,7 @@ export function OnboardingScreen() {
   return (
     <Screen
       key={step}
-      header={<StepHeader step={index + 1} total={steps.length} question={t(`onboarding.questions.${step}`)} onBack={() => setIndex(index - 1)} />}
+      header={<StepHeader step={index + 1} total={steps.length} question={t(`onboarding.questions.${step}`)} onBack={back} />}
       footer={buttons[step].map((button) => (
         <Button key={button.label} {...button} />
       ))}

@@ -1,9 +1,10 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
+import { Dialog } from "@/platform/dialogs";
 import { COLUMN, GUTTER, RADIUS } from "@/theme/sizes";
 
 /** A panel over the lower part of the text, which stays where it is behind it. */
@@ -12,7 +13,7 @@ export function Drawer({ title, onClose, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <View style={{ flex: 1, backgroundColor: colors.backdrop }}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flexGrow: 1, minHeight: insets.top + 56 }} />
         <View style={[styles.panel, { borderColor: colors.outlineVariant, backgroundColor: colors.background }]}>
@@ -25,7 +26,7 @@ export function Drawer({ title, onClose, children }) {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Dialog>
   );
 }
 
