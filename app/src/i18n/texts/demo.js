@@ -11,6 +11,8 @@ export default {
     example: "Example data",
     exampleText: "This is the demo. It can fill the last seven days with made-up recordings and moods.",
     loadExample: "Load the example week",
+    moveText: "The example week has no recording at the time of this lecture, so there is no stress curve yet.",
+    move: "Move the example here",
   },
   de: {
     simulator: "Simulator",
@@ -24,5 +26,7 @@ export default {
     example: "Beispieldaten",
     exampleText: "Dies ist die Demo. Sie kann die letzten sieben Tage mit erfundenen Aufzeichnungen und Stimmungen füllen.",
     loadExample: "Beispielwoche laden",
+    moveText: "Die Beispielwoche hat zur Zeit dieser Vorlesung keine Aufzeichnung. Daher fehlt noch die Stresskurve.",
+    move: "Beispiel hierher verlegen",
   },
 };
