@@ -12,7 +12,8 @@ export function TabBar({ state, descriptors, navigation }) {
   const bottom = useSafeAreaInsets().bottom + TAB_BAR.inset;
 
   return (
-    <View role="navigation" style={[styles.anchor, { bottom }]}>
+    <View role="navigation" style={[styles.anchor, { paddingBottom: bottom }]}>
+      <View style={[styles.skirt, { backgroundColor: colors.background }]} />
       <View role="tablist" style={[COLUMN, styles.slab, { backgroundColor: colors.band, borderColor: colors.activeTab }]}>
         {state.routes.map((route, index) => (
           <Touchable
@@ -34,7 +35,10 @@ export function TabBar({ state, descriptors, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: "absolute", left: TAB_BAR.inset, right: TAB_BAR.inset, pointerEvents: "box-none" },
+  anchor: { position: "absolute", left: 0, right: 0, bottom: 0, paddingHorizontal: TAB_BAR.inset, pointerEvents: "box-none" },
+  // Hides the slivers of content that would show below the slab.
+  skirt: { position: "absolute", top: TAB_BAR.height / 2, left: 0, right: 0, bottom: 0 },
   slab: { height: TAB_BAR.height, flexDirection: "row", padding: 5, borderWidth: 1, borderRadius: RADIUS.card },
-  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.group },
+  // Each tab starts from its label's width, so that "Einstellungen" fits on 320 points.
+  tab: { flexGrow: 1, minWidth: "16%", paddingHorizontal: 2, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.group },
 });

@@ -51,7 +51,7 @@ export default {
     loadFailed: "Das konnte nicht geladen werden.",
     actionFailed: "Das hat nicht geklappt, und es wurde nichts geändert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.",
     discard: { title: "Änderungen verwerfen?", body: "Ihre Eingaben sind noch nicht gespeichert.", confirm: "Verwerfen", keep: "Weiter bearbeiten" },
-    tabs: { Live: "Live", Analysis: "Analyse", Feedback: "Feedback", Devices: "Geräte", Settings: "Optionen" },
+    tabs: { Live: "Live", Analysis: "Analyse", Feedback: "Feedback", Devices: "Geräte", Settings: "Einstellungen" },
     startup: {
       title: "Die App kann ihre Daten nicht öffnen",
       SecondTabError: "Sie ist schon in einem anderen Tab geöffnet. Schließen Sie ihn und laden Sie diese Seite neu.",

@@ -66,7 +66,7 @@ export default {
     extension_too_early: "Eine Verlängerung muss nach der Frist enden.",
     data_deleted: "Das stammt aus der Zeit vor der Löschung Ihrer Daten. Der Server nimmt es daher nicht an.",
     study_code_unknown: "Keine offene Studie hat diesen Code. Prüfen Sie ihn oder fragen Sie das Studienteam.",
-    not_participating: "Geben Sie zuerst Ihren Studiencode in den Optionen ein.",
+    not_participating: "Geben Sie zuerst Ihren Studiencode in den Einstellungen ein.",
     session_unknown: "Der Server hat diese Aufzeichnung noch nicht. Bitte synchronisieren Sie erneut.",
     offline: "Dafür ist eine Verbindung nötig. Versuchen Sie es erneut, wenn Sie online sind.",
     unreachable: "Der Server antwortet nicht. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.",

@@ -31,7 +31,7 @@ export default {
     },
   },
   de: {
-    title: "Optionen",
+    title: "Einstellungen",
     ring: "Ring",
     rate: "Abtastrate",
     rateHint: "Messwerte pro Sekunde. Eine Änderung gilt ab der nächsten Aufzeichnung.",
