@@ -4,16 +4,18 @@ const BLUETOOTH_REASON = {
   de: "Die App empfängt über Bluetooth die Hautleitfähigkeit von Ihrem Ring.",
 };
 
-/** Tokens and health data must not travel in the clear, so a production build stops without an HTTPS backend. */
-function checkBackendAddress({ EXPO_PUBLIC_BACKEND_URL: address = "", NODE_ENV, BUILD_FOR_WEB }) {
+/** Tokens and health data must not travel in the clear, and consent must name whom to ask, so a production build stops without either. */
+function checkBuildSettings({ EXPO_PUBLIC_BACKEND_URL: address = "", EXPO_PUBLIC_STUDY_CONTACT: contact = "", NODE_ENV, BUILD_FOR_WEB }) {
   if (NODE_ENV !== "production" || BUILD_FOR_WEB) return;
   if (!URL.canParse(address) || new URL(address).protocol !== "https:") {
     throw new Error(`A production build needs EXPO_PUBLIC_BACKEND_URL to be an https:// address, but it is "${address}".`);
   }
+  if (!contact.trim())
+    throw new Error("A production build needs EXPO_PUBLIC_STUDY_CONTACT: whom participants can ask, as the consent text shows it.");
 }
 
 module.exports = () => {
-  checkBackendAddress(process.env);
+  checkBuildSettings(process.env);
   const appId = process.env.APP_ID ?? "org.example.emotionlearningstudy";
 
   return {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { before, test } from "node:test";
-import { BACKEND_URL, expo, scratchFolder } from "./expoCli.js";
+import { BACKEND_URL, expo, scratchFolder, STUDY_CONTACT } from "./expoCli.js";
 
 const folder = scratchFolder();
 // Hermes has no bytecode compiler for Linux on Arm.
@@ -14,7 +14,7 @@ before(() => {
 });
 
 for (const platform of ["android", "ios"]) {
-  test(`the ${platform} bundle holds the real radio and the backend's address, and no simulated ring`, () => {
+  test(`the ${platform} bundle holds the real radio, the backend's address and the study's contact, and no simulated ring`, () => {
     const { bundle } = JSON.parse(readFileSync(join(folder, "metadata.json"))).fileMetadata[platform];
     const { sources } = JSON.parse(readFileSync(join(folder, `${bundle}.map`)));
 
@@ -25,6 +25,7 @@ for (const platform of ["android", "ios"]) {
       [],
     );
     assert.ok(readFileSync(join(folder, bundle)).includes(BACKEND_URL));
+    assert.ok(readFileSync(join(folder, bundle)).includes(STUDY_CONTACT));
   });
 }
 
@@ -32,4 +33,10 @@ test("a production build refuses a backend that isn't HTTPS", () => {
   const { status, output } = expo(["export", "--platform", "android", "--output-dir", scratchFolder()], { backendUrl: "http://study.example.org" });
   assert.notEqual(status, 0);
   assert.match(output, /EXPO_PUBLIC_BACKEND_URL to be an https/);
+});
+
+test("a production build refuses a consent text without a contact", () => {
+  const { status, output } = expo(["export", "--platform", "android", "--output-dir", scratchFolder()], { studyContact: " " });
+  assert.notEqual(status, 0);
+  assert.match(output, /needs EXPO_PUBLIC_STUDY_CONTACT/);
 });
