@@ -82,6 +82,11 @@ describe("repeats", () => {
     expect(read(file)).toEqual([{ startMs: 0, endMs: 5000, speaker: null, text: "we add up all" }]);
   });
 
+  test("live captions give it once across the millisecond between two segments", () => {
+    const file = vtt(cue(0, 1, "we <00:00:00.500><c>add</c>"), cue(1, 2, "we add\nup\nall"), cue(2.001, 3, "we add\nup\nall five"));
+    expect(textOf(file)).toBe("we add up all five");
+  });
+
   test("word-by-word highlighting gives each caption once", () => {
     expect(textOf(captions("<u>We</u> add up", "We <u>add</u> up", "We add <u>up</u>", "<u>all</u> five", "all <u>five</u>"))).toBe(
       "We add up all five",

@@ -61,8 +61,8 @@ export function withoutRolledLines(cues) {
   cues.forEach((cue, index) => {
     const before = cues[index - 1];
     const carried = before ? carriedLines(before, cue, cue.lines.length - (isFlash(cue) ? 0 : 1)) : 0;
-    // Live captions also show a line while it is being typed.
-    const grown = !carried && cue.startMs <= before?.endMs ? grownLines(before, cue) : 0;
+    // Live captions also show a line while it is being typed. Where the stream's segments meet, rounding parts two cues by 1 ms.
+    const grown = !carried && cue.startMs - before?.endMs <= LONGEST_FLASH_MS ? grownLines(before, cue) : 0;
     if (grown) {
       const last = fresh[fresh.length - 1];
       last.lines[last.lines.length - 1] = cue.lines[grown - 1];
