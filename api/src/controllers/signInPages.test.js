@@ -111,6 +111,11 @@ describe("a reset link", () => {
     expect((await attempt.submit({ ...account, password: "a new test password" })).status).toBe(303);
   });
 
+  test("takes no password that registering would refuse", async () => {
+    const user = await api.createUser();
+    expect(await postForm(await linkFor(user), { username: "test-other", password: user.username })).toMatchObject(showing("passwordIsUsername"));
+  });
+
   test("ends with a newer one, or after a day", async () => {
     const user = await api.createUser();
     const [older, newer] = [await linkFor(user), await linkFor(user)];

@@ -31,11 +31,13 @@ const fullName = text("nameInvalid")
 
 export const signInForm = z.object({ username, password: typedPassword.min(1, "passwordMissing") });
 
-export const registrationForm = z
-  .object({ code: text("codeMissing").trim().min(1, "codeMissing").max(100, "codeUnknown"), name: fullName, username, password: newPassword })
-  .refine((form) => form.password.toLowerCase() !== form.username, { path: ["password"], error: "passwordIsUsername" });
+const settingPassword = (fields) =>
+  z
+    .object({ ...fields, username, password: newPassword })
+    .refine((form) => form.password.toLowerCase() !== form.username, { path: ["password"], error: "passwordIsUsername" });
 
-export const resetForm = z.object({ password: newPassword });
+export const registrationForm = settingPassword({ code: text("codeMissing").trim().min(1, "codeMissing").max(100, "codeUnknown"), name: fullName });
+export const resetForm = settingPassword({});
 
 /** A form that was refused. `problems` maps a field's name, or "form", to the key of a text. */
 export class FormError extends Error {

@@ -16,8 +16,8 @@ export const findReset = (db, { secret, now }) =>
   db.resetLink.findUnique({ where: { hash: hashOf(secret), expiresAt: { gt: now } }, include: { user: true } });
 
 /** Also signs the user out everywhere, since someone else may have known the old password. Throws FormError. */
-export async function resetPassword({ db, passwords }, { hash, userId }, form) {
-  const passwordHash = await passwords.hash(parseForm(resetForm, form).password);
+export async function resetPassword({ db, passwords }, { hash, userId, user }, form) {
+  const passwordHash = await passwords.hash(parseForm(resetForm, { ...form, username: user.username }).password);
   await db.$transaction(async (tx) => {
     if ((await tx.resetLink.deleteMany({ where: { hash } })).count === 0) throw new FormError({ form: "linkUsed" });
     await tx.user.update({ where: { id: userId }, data: { passwordHash } });
