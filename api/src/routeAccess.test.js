@@ -112,6 +112,7 @@ async function createWorld() {
   };
 }
 
+// The rows of the /auth routes are in authAccess.test.js.
 test("every route has a row", () => {
   expect([...new Set(ROWS.map(([name]) => name))].sort()).toEqual(Object.keys(routes).sort());
 });

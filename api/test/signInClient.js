@@ -22,6 +22,7 @@ export function signInClient(url, { redirectUri = PHONE_REDIRECT_URI } = {}) {
     const pageUrl = `${url}${OAUTH_PATHS.authorize}?${query}`;
     return {
       pageUrl,
+      verifier,
       submit: (form, address) => postForm(pageUrl, form, address),
       async finish({ headers }, wrong = {}) {
         const callback = oauth.validateAuthResponse(server, CLIENT, new URL(headers.get("location")), state);
