@@ -9,6 +9,8 @@ export function createExporter({ db, files, pause }) {
   const store = createStore(IDLE);
   const inTurn = createQueue();
   let current = null;
+  // What an earlier launch wrote, or half wrote, is of no use to this one. If it won't go now, it goes with the next export.
+  inTurn(files.clearFiles).catch(() => {});
 
   async function run(job, request) {
     const report = (state) => current === job && store.set(state);
@@ -34,7 +36,7 @@ export function createExporter({ db, files, pause }) {
       store.set({ ...IDLE, status: "running" });
       return inTurn(() => run(job, request));
     },
-    /** Stops a running export. Finished files stay until the next one, since another app may still be reading them. */
+    /** Stops a running export. Finished files stay until the next one or the next launch, since another app may still be reading them. */
     cancel() {
       current = null;
       store.set(IDLE);

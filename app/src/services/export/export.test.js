@@ -1,6 +1,10 @@
 import { parse } from "csv-parse/sync";
+import fc from "fast-check";
 import { insertMood } from "@/database/moodEntries";
+import { updateSessionNote } from "@/database/sessions";
 import { daySpan } from "@/entities/calendar";
+import { settle } from "@test/fakeClock";
+import { createMemoryFiles } from "@test/memoryFiles";
 import { createRig } from "@test/recordingRig";
 import { storeSession } from "@test/storedSessions";
 import { createExporter } from "./createExporter";
@@ -10,37 +14,64 @@ const request = { firstDate: "2027-01-12", lastDate: "2027-01-13", format: "csv"
 
 async function setUp(pause = async () => {}) {
   const rig = await createRig();
-  const disk = new Map();
-  const createFile = (name) => {
-    disk.set(name, "");
-    return { name, write: (text) => disk.set(name, disk.get(name) + text), close() {}, abort: () => disk.delete(name) };
-  };
-  const exporter = createExporter({ db: rig.db, files: { createFile, clearFiles: () => disk.clear() }, pause });
+  const { disk, ...files } = createMemoryFiles();
+  disk.set("left by an earlier launch", "");
+  const exporter = createExporter({ db: rig.db, files, pause });
   const texts = (changes) => exporter.start({ ...request, ...changes }).then(() => [...disk.values()]);
   return { ...rig, disk, exporter, texts };
 }
 
-test("both formats hold exactly the samples of the chosen days", async () => {
+const mood = { sessionId: null, valence: 3, arousal: 2, activity: "lecture", place: "campus" };
+const addMood = (db, index, note) => db.write([], (tx) => insertMood(tx, { ...mood, id: `m${index}`, ts: midnight + index, note }));
+
+test.each([1, 2, 5, 10])("at %i Hz, both formats hold exactly the samples of the chosen days", async (rateHz) => {
   const { db, samples, texts } = await setUp();
-  const { id } = await storeSession(db, { startedAt: midnight - 60_000, minutes: 3, rateHz: 10, microS: (s) => 0.05 + s / 7 });
-  const expected = (await samples())
-    .filter(({ ts }) => ts >= midnight)
-    .map(({ ts, edaMicroS, stressLevel }) => ({ ts_iso: new Date(ts).toISOString(), session_id: id, eda_us: edaMicroS, stress: stressLevel }));
-  expect(expected).toHaveLength(1200);
+  const end = daySpan(request.lastDate).to;
+  // From 0.01 to 200 µS, with a gap, over the first midnight and over the last.
+  const microS = (second) => (second % 50 > 45 ? null : Math.min(200, 0.01 * 1.1 ** Math.abs(second - 60)));
+  const expected = [];
+  const sessions = [];
+  for (const startedAt of [midnight - 60_000, end - 120_000]) {
+    const { id } = await storeSession(db, { startedAt, minutes: 3, rateHz, microS });
+    sessions.push(expect.objectContaining({ session_id: id, started_iso: new Date(startedAt).toISOString(), sampling_rate_hz: rateHz }));
+    for (const { ts, edaMicroS, stressLevel } of await samples(id))
+      if (ts >= midnight && ts < end) expected.push({ ts_iso: new Date(ts).toISOString(), session_id: id, eda_us: edaMicroS, stress: stressLevel });
+  }
+  expect(expected.map((row) => row.eda_us)).toEqual(expect.arrayContaining([0.01, 200]));
   expect(parse((await texts())[1], { columns: true, cast: true })).toEqual(expected);
-  const json = (await texts({ format: "json" })).map((text) => JSON.parse(text));
-  expect(json).toEqual([{ sessions: [expect.objectContaining({ session_id: id })], samples: expected, mood: [] }]);
+  expect((await texts({ format: "json" })).map((text) => JSON.parse(text))).toEqual([{ sessions, samples: expected, mood: [] }]);
 });
 
-test("notes come back as text", async () => {
+test("only what is included is written", async () => {
+  const { db, disk, texts } = await setUp();
+  await storeSession(db, { startedAt: midnight, minutes: 1, microS: () => 2 });
+  await addMood(db, 0, "Note");
+  for (const table of Object.keys(request.include)) {
+    const [json] = await texts({ format: "json", include: { [table]: true } });
+    expect(Object.entries(JSON.parse(json)).flatMap(([name, rows]) => (rows.length ? [name] : []))).toEqual([table]);
+    await texts({ include: { [table]: true } });
+    expect([...disk.keys()]).toEqual([`${table}_2027-01-12_2027-01-13.csv`]);
+  }
+});
+
+test("notes of mood entries and sessions come back as text through an independent CSV reader", async () => {
   const { db, texts } = await setUp();
-  const notes = ["a, b", 'say "hi"', "two\r\nlines\n", "müde 😴", "=1+1"];
-  const mood = { sessionId: null, valence: 3, arousal: 2, activity: "lecture", place: "campus" };
-  for (const [index, note] of notes.entries()) await db.write([], (tx) => insertMood(tx, { ...mood, id: `m${index}`, ts: midnight + index, note }));
-  const [header, ...rows] = parse((await texts())[0]);
-  expect(header.join()).toBe("ts_iso,valence,arousal,activity,place,note");
-  expect(rows.map((row) => row[5])).toEqual([...notes.slice(0, -1), "'=1+1"]);
-  expect(JSON.parse((await texts({ format: "json" }))[0]).mood.map(({ note }) => note)).toEqual(notes);
+  const plain = ["a, b", "a; b", 'say "hi"', '"', "two\nlines", "two\r\nlines\r", "müde 😴 👩‍🎓", " spaces ", "1+1=2"];
+  const formulas = ["=1+1", '=HYPERLINK("x","y")', "+49", "-1", "@A1", " =1", "\t=1", "\n=1"];
+  const mixed = fc.sample(fc.string({ unit: fc.constantFrom(...',;"\r\n=😴ä ') }), { seed: 5, numRuns: 40 }).map((text) => `a${text}`);
+  const notes = [...plain, ...mixed, ...formulas];
+  for (const [index, note] of notes.entries()) {
+    await addMood(db, index, note);
+    const { id } = await storeSession(db, { startedAt: midnight + index * 60_000, minutes: 0, microS: () => 2 });
+    await db.write([], (tx) => updateSessionNote(tx, id, note));
+  }
+
+  const [sessions, moods] = await texts();
+  expect(moods).toMatch(/^ts_iso,valence,arousal,activity,place,note\r\n2027-01-11T23:00:00.000Z,3,2,lecture,campus,/);
+  for (const text of [sessions, moods])
+    expect(parse(Buffer.from(text), { columns: true }).map(({ note }) => note)).toEqual([...plain, ...mixed, ...formulas.map((note) => `'${note}`)]);
+  const json = JSON.parse((await texts({ format: "json" }))[0]);
+  for (const rows of [json.sessions, json.mood]) expect(rows.map(({ note }) => note)).toEqual(notes);
 });
 
 test("exactly 1,000,000 rows make one file, and one more makes two", async () => {
@@ -70,4 +101,10 @@ test("a cancelled or failed export leaves no file", async () => {
   expect([await texts(), exporter.get().status]).toEqual([[], "idle"]);
   pause.mockRejectedValueOnce(new Error("full"));
   expect([await texts(), exporter.get().status]).toEqual([[], "failed"]);
+});
+
+test("a launch deletes the files of the one before", async () => {
+  const { disk } = await setUp();
+  await settle();
+  expect(disk.size).toBe(0);
 });

@@ -3,7 +3,8 @@ import { countSamples, streamPackedMinutes } from "@/database/minutes";
 import { readMoodsBetween } from "@/database/moodEntries";
 import { readSessionsBetween } from "@/database/sessions";
 import { daySpan } from "@/entities/calendar";
-import { FORMATS, recordOf, sampleRows, TABLES } from "./formats";
+import { FORMATS, recordOf, TABLES } from "./formats";
+import { createSampleRows } from "./sampleRows";
 import { createSplitFile } from "./splitFile";
 
 const ROWS_PER_STEP = 5000;
@@ -20,12 +21,13 @@ export async function writeExport({ db, files, onStep }, { firstDate, lastDate, 
 
   async function addSamples(target) {
     const total = await countSamples(db, span);
+    const sampleRows = createSampleRows(format);
     let written = 0;
     let reported = 0;
     await streamPackedMinutes(db, span, async (page) => {
       for (const { sessionId, startTs, rateHz, data, count } of page) {
         const minute = { sessionId, startTs, ...unpackMinute(data, rateHz) };
-        target.add("samples", count, (from, to) => sampleRows(format, minute, from, to));
+        target.add("samples", count, (from, to) => sampleRows(minute, from, to));
         written += count;
         if (written - reported < ROWS_PER_STEP) continue;
         reported = written;
