@@ -1,7 +1,8 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { parse } from "csv-parse/sync";
 import { parseRecording } from "./recordingFile";
 
 test.each([
@@ -30,16 +31,22 @@ test.each([
   expect(() => parseRecording(text)).toThrow(message);
 });
 
-test("the command prints samples, peaks and local days, here in a half-hour zone", () => {
-  const folder = mkdtempSync(join(tmpdir(), "replay-"));
+const start = "2027-01-12T18:29:30Z";
+let folder;
+beforeEach(() => (folder = mkdtempSync(join(tmpdir(), "replay-"))));
+afterEach(() => rmSync(folder, { recursive: true }));
+
+/** Replays a minute over midnight in a half-hour zone, called from `folder` as pnpm would. */
+function replay(...options) {
   const rows = Array.from({ length: 240 }, (_, index) => `${index * 250},${index < 4 ? 0 : 20}`);
   writeFileSync(join(folder, "in.csv"), ["t_ms,eda_us", ...rows].join("\n"));
-  const start = "2027-01-12T18:29:30Z";
-  const command = ["--import", "./scripts/app-imports.js", "app/tools/replay.js", join(folder, "in.csv"), "--rate", "1", "--start", start];
-  const run = spawnSync(process.execPath, command, { cwd: join(__dirname, "../.."), env: { ...process.env, TZ: "Asia/Kolkata" }, encoding: "utf8" });
-  rmSync(folder, { recursive: true });
+  const command = ["--import", "./scripts/app-imports.js", "app/tools/replay.js", "in.csv", "--rate", "1", "--start", start, ...options];
+  const env = { ...process.env, TZ: "Asia/Kolkata", INIT_CWD: folder };
+  return spawnSync(process.execPath, command, { cwd: join(__dirname, "../.."), env, encoding: "utf8" });
+}
 
-  const { samples, peaks, days } = JSON.parse(run.stdout);
+test("the command prints samples, peaks and local days", () => {
+  const { samples, peaks, days } = JSON.parse(replay().stdout);
   expect(samples).toHaveLength(59);
   expect(samples[0]).toEqual({ ts: Date.parse(start) + 1000, edaMicroS: 20, stressLevel: 100 });
   expect(peaks).toEqual([Date.parse(start) + 31_000]);
@@ -47,4 +54,24 @@ test("the command prints samples, peaks and local days, here in a half-hour zone
     { date: "2027-01-12", recordedMinutes: 29 / 60, meanStress: 100, hourlyMeanEda: [20] },
     { date: "2027-01-13", recordedMinutes: 0.5, meanStress: 100, hourlyMeanEda: [20] },
   ]);
+});
+
+test("--csv also writes the app's export of the same samples, into a new folder", () => {
+  const { samples } = JSON.parse(replay("--csv", "new/export").stdout);
+  const names = readdirSync(join(folder, "new/export")).sort();
+  expect(names).toEqual(["samples_2027-01-12_2027-01-13.csv", "sessions_2027-01-12_2027-01-13.csv"]);
+  const [rows, [session]] = names.map((name) => parse(readFileSync(join(folder, "new/export", name)), { columns: true, cast: true }));
+  expect(rows).toHaveLength(59);
+  expect(rows).toEqual(
+    samples.map(({ ts, edaMicroS, stressLevel }) => ({
+      ts_iso: new Date(ts).toISOString(),
+      session_id: session.session_id,
+      eda_us: edaMicroS,
+      stress: stressLevel,
+    })),
+  );
+});
+
+test("a --csv that is no folder fails with its cause", () => {
+  expect(replay("--csv", "in.csv")).toMatchObject({ status: 1, stdout: "", stderr: expect.stringMatching(/already exists.*in\.csv/) });
 });
