@@ -8,14 +8,28 @@ import { startTestPhone } from "./testPhone";
 const background = { start: async () => {}, stop: async () => {} };
 
 /** A test phone that also records from the simulated ring and syncs. With a `user` it has joined the study of `code`. */
-export async function startSyncingPhone(server, { user, code, clock, ...switches }) {
-  const phone = await startTestPhone(server, { user, clock });
+export async function startSyncingPhone(server, { user, code, clock, sqlite, ...switches }) {
+  const phone = await startTestPhone(server, { user, clock, sqlite });
+  let launches = 0;
+
+  /** The timers of a launch end with it. */
+  function untilRelaunch(source) {
+    const own = launches;
+    return { ...source, after: (ms, callback) => source.after(ms, () => own === launches && callback()) };
+  }
 
   async function launch() {
     const { db, account } = phone;
     const settings = await createSettings(phone);
-    const bluetooth = createSimulatedBluetooth({ clock: phone.clock.outside });
-    const recording = await createRecording({ db, clock: phone.clock, settings, bluetooth, background, lastAccountId: account.lastAccountId });
+    const bluetooth = createSimulatedBluetooth({ clock: untilRelaunch(phone.clock.outside) });
+    const recording = await createRecording({
+      db,
+      clock: untilRelaunch(phone.clock),
+      settings,
+      bluetooth,
+      background,
+      lastAccountId: account.lastAccountId,
+    });
     Object.assign(phone, recording, { settings, bluetooth });
     phone.study = await createSync(phone);
   }
@@ -50,6 +64,13 @@ export async function startSyncingPhone(server, { user, code, clock, ...switches
       const minutes = await phone.db.all("SELECT start_ts, rate_hz, data FROM minutes ORDER BY start_ts");
       return minutes.flatMap((minute) => samplesOfMinute(minute.start_ts, unpackMinute(minute.data, minute.rate_hz)));
     },
-    relaunch: () => (phone.study.stop(), phone.restart().then(launch)),
+    /** Kills the app, unless `kill()` already has, and starts it again. */
+    async relaunch() {
+      phone.kill();
+      phone.study.stop();
+      launches++;
+      await phone.restart();
+      await launch();
+    },
   });
 }

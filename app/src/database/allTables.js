@@ -5,5 +5,5 @@ export async function emptyAllTables(tx) {
   for (const { name } of tables) await tx.run(`DELETE FROM "${name}"`);
 }
 
-/** The write-ahead log still holds the pages as they were before a deletion. Call it outside a transaction. */
-export const truncateLog = (tx) => tx.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+/** Free pages still show how much there was, and the write-ahead log what it was. Call it outside a transaction. */
+export const dropDeletedPages = (tx) => tx.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)");

@@ -1,4 +1,4 @@
-import { emptyAllTables, truncateLog } from "@/database/allTables";
+import { dropDeletedPages, emptyAllTables } from "@/database/allTables";
 import { countUnsentWork } from "@/database/courses";
 
 /** "Delete all local data". It works offline, and can be repeated after a failure. */
@@ -15,7 +15,7 @@ export function createLocalData({ db, settings, account, feedback, sync, eraseRe
       await feedback.erase();
       clearFiles();
       await db.write([], emptyAllTables);
-      await db.read(truncateLog);
+      await db.read(dropDeletedPages);
       settings.restoreDefaults();
     },
   };

@@ -12,7 +12,7 @@ import { createTokens, TOKENS_KEY } from "./tokens";
  */
 export async function createAccount({ db, clock, transport, tokenStorage: storage, askToSignIn }) {
   const oauth = createOAuth({ transport, clock });
-  const revoke = createRevocations({ storage, oauth, connection: transport.connection });
+  const revocations = createRevocations({ storage, oauth, connection: transport.connection });
   const store = createStore({ user: null, expired: false });
   const last = await db.read(readLastSignIn);
   let lastId = last?.user.id ?? null;
@@ -30,7 +30,7 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
 
   async function erase(ended, expired) {
     const refreshToken = await ended;
-    if (refreshToken && !expired) revoke(refreshToken);
+    if (refreshToken && !expired) await revocations.add(refreshToken);
     await forgetTokens();
     await db.write([], (tx) => writeLastSignIn(tx, { user: { id: lastId }, signedIn: false }));
   }
@@ -73,10 +73,11 @@ export async function createAccount({ db, clock, transport, tokenStorage: storag
     /** Works offline. Queued feedback and drafts stay, for when this account returns. */
     signOut: () => end({ expired: false }),
 
-    /** For "delete all local data", which empties the table: signs out, and no account counts as the last. */
+    /** For "delete all local data", which empties the table: signs out, keeps no token, and no account counts as the last. */
     async forget() {
       await end({ expired: false });
       await storage.remove(TOKENS_KEY);
+      await revocations.emptyStorage();
       lastId = null;
       store.set({ expired: false });
     },

@@ -109,7 +109,7 @@ test("a sign-out without a network is revoked once there is one, even after a re
   expect(phone.account.get()).toEqual({ user: null, expired: false });
   expect(await isAccepted(phone.user)).toBe(true);
   phone.setOnline(true);
-  await eventually(() => phone.keychain.values.get("revocations").length === 0);
+  await eventually(() => phone.keychain.values.size === 0);
   expect(await isAccepted(phone.user)).toBe(false);
 });
 

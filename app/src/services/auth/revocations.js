@@ -6,20 +6,41 @@ const MOST_KEPT = 10;
 
 /** Revokes the refresh tokens of ended sign-ins. Those of a sign-out without a network wait in secure storage. */
 export function createRevocations({ storage, oauth, connection }) {
-  const inTurn = createQueue();
+  // Two queues, so that the storage never waits for the network.
+  const [onStorage, onNetwork] = [createQueue(), createQueue()];
+  const inMemory = new Set();
 
-  async function work(added) {
-    let waiting = [...((await storage.read(KEY)) ?? []), ...added].slice(-MOST_KEPT);
-    if (added.length) await storage.write(KEY, waiting);
-    for (const token of waiting) {
+  const readStored = async () => (await storage.read(KEY)) ?? [];
+  const changeStored = (change) =>
+    onStorage(async () => {
+      const tokens = change(await readStored()).slice(-MOST_KEPT);
+      await (tokens.length ? storage.write(KEY, tokens) : storage.remove(KEY));
+    });
+
+  async function revokeAll() {
+    const stored = await onStorage(readStored);
+    for (const token of [...stored, ...inMemory]) {
       await oauth.revoke(token).catch((error) => error.refused || Promise.reject(error));
-      waiting = waiting.slice(1);
-      await storage.write(KEY, waiting);
+      await changeStored((tokens) => tokens.filter((each) => each !== token));
+      inMemory.delete(token);
     }
   }
 
-  const revoke = (...tokens) => inTurn(() => work(tokens)).catch(() => {});
+  // What fails now is tried again when the server next answers.
+  const revoke = () => onNetwork(revokeAll).catch(() => {});
   connection.subscribe(({ status }) => status === "online" && revoke());
   revoke();
-  return revoke;
+
+  return {
+    async add(token) {
+      await changeStored((tokens) => [...tokens, token]).catch(() => inMemory.add(token));
+      revoke();
+    },
+    /** Leaves no token in storage. Those that wait are still revoked if a network comes before the app is closed. */
+    emptyStorage: () =>
+      changeStored((tokens) => {
+        tokens.forEach((token) => inMemory.add(token));
+        return [];
+      }),
+  };
 }
