@@ -1,15 +1,32 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "@els/core/api/errors";
 import { normaliseJoinCode } from "@els/core/feedback/joinCode";
-import { samplesOfMinute, unpackMinute } from "@els/core/samples/packedMinute";
+import { emptyMinute, mergeMinutes, unpackMinute } from "@els/core/samples/packedMinute";
 import { DEMO_STUDY_CODE } from "@els/core/sync/studyCode";
+import { periodStart, recommendationsFrom } from "../../../api/src/services/recommendations/recommendationsFrom";
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-/** Sync and deletion for the demo's study. It counts what it is sent and keeps no values. `feedback` is the user's share of the courses. */
+/** The server's own rules, over what a participant has uploaded. */
+function recommend({ sessions, moodEntries }, { language, now }) {
+  const inPeriod = (ts) => ts >= periodStart(now) && ts <= now;
+  const summariesOf = (minutes) =>
+    [...minutes].filter(([ts]) => inPeriod(ts)).map(([ts, { levels }]) => ({ startAt: new Date(ts), count: levels.length, stressSum: sum(levels) }));
+  const recent = {
+    sessions: [...sessions.values()]
+      .map((session) => ({ ...session, minutes: summariesOf(session.minutes) }))
+      .filter(({ minutes }) => minutes.length),
+    moods: [...moodEntries.values()].filter(({ ts }) => inPeriod(ts)).map(({ ts, valence, context }) => ({ at: new Date(ts), valence, ...context })),
+  };
+  return recommendationsFrom(recent, { language, now });
+}
+
+/** Sync, recommendations and deletion for the demo's study. `feedback` is the user's share of the courses. */
 export function createStudyHandlers(feedback) {
   const participants = new Map();
   const deletions = new Map();
+
+  const dataOf = (user) => participants.get(user.id) ?? { sessions: new Map(), moodEntries: new Map() };
 
   function describe({ user, now }) {
     const { id } = participants.get(user.id) ?? {};
@@ -21,13 +38,16 @@ export function createStudyHandlers(feedback) {
   }
 
   const storing =
-    (kind) =>
+    (kind, partsOfNew) =>
     ({ user, body, now }) => {
       const participant = participants.get(user.id);
       if (participant?.id !== body.participantId) throw new ApiError("not_participating");
       const deletedAt = (deletions.get(user.id) ?? -Infinity) + body.sentAt - Date.parse(now);
       const outcomes = body.records.map(({ id, ts, startedAt }) => ({ id, outcome: (ts ?? startedAt) < deletedAt ? "before_deletion" : "stored" }));
-      for (const { id, outcome } of outcomes) if (outcome === "stored" && !participant[kind].has(id)) participant[kind].set(id, new Set());
+      for (const record of body.records.filter((_, index) => outcomes[index].outcome === "stored")) {
+        const stored = participant[kind].get(record.id) ?? partsOfNew?.();
+        if (!(stored?.revision > record.revision)) participant[kind].set(record.id, { ...stored, ...record });
+      }
       return { outcomes };
     };
 
@@ -41,23 +61,22 @@ export function createStudyHandlers(feedback) {
     getParticipation: describe,
     joinStudy(request) {
       if (normaliseJoinCode(request.body.code) !== normaliseJoinCode(DEMO_STUDY_CODE)) throw new ApiError("study_code_unknown");
-      if (!participants.has(request.user.id)) participants.set(request.user.id, { id: randomUUID(), sessions: new Map(), moodEntries: new Map() });
+      if (!participants.has(request.user.id)) participants.set(request.user.id, { id: randomUUID(), ...dataOf(request.user) });
       return describe(request);
     },
-    uploadSessions: storing("sessions"),
+    uploadSessions: storing("sessions", () => ({ minutes: new Map() })),
     uploadMoodEntries: storing("moodEntries"),
     uploadSamples({ user, body: { sessionId, samplingRateHz, minutes } }) {
-      const slots = participants.get(user.id)?.sessions.get(sessionId);
-      if (!slots) throw new ApiError("session_unknown");
-      const samples = minutes.flatMap(({ startTs, data }) => samplesOfMinute(startTs, unpackMinute(Buffer.from(data, "base64"), samplingRateHz)));
-      for (const { ts } of samples) slots.add(ts);
-      return { sessionId, received: samples.length };
+      const stored = dataOf(user).sessions.get(sessionId)?.minutes;
+      if (!stored) throw new ApiError("session_unknown");
+      const sent = minutes.map(({ startTs, data }) => [startTs, unpackMinute(Buffer.from(data, "base64"), samplingRateHz)]);
+      for (const [startTs, minute] of sent) stored.set(startTs, mergeMinutes(stored.get(startTs) ?? emptyMinute(), minute));
+      return { sessionId, received: sum(sent.map(([, { offsets }]) => offsets.length)) };
     },
-    // It keeps no values, so no rule has enough data.
-    listRecommendations: () => ({ recommendations: [] }),
+    listRecommendations: ({ user, query, now }) => ({ recommendations: recommend(dataOf(user), { language: query.language, now: new Date(now) }) }),
     countMyData({ user }) {
-      const { sessions = new Map(), moodEntries = new Map() } = participants.get(user.id) ?? {};
-      const samples = sum([...sessions.values()].map((slots) => slots.size));
+      const { sessions, moodEntries } = dataOf(user);
+      const samples = sum([...sessions.values()].flatMap(({ minutes }) => [...minutes.values()].map(({ offsets }) => offsets.length)));
       return { sessions: sessions.size, samples, moodEntries: moodEntries.size, ...feedback.count(user) };
     },
     deleteStudyData,

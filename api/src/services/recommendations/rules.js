@@ -7,8 +7,11 @@ const BREAK_MS = 10 * MINUTE;
 const LONG_STRETCH_MINUTES = 120;
 const MIN_MOODS = 5;
 const MIN_VALENCE_GAP = 1;
+// In floating point, 2.8 − 1.8 falls just short of 1.
+const ROUNDING = 1e-9;
 
 const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
+const recordedMinutes = (rows) => Math.floor(sum(rows, "recordedMs") / MINUTE);
 const countDays = (rows) => new Set(rows.map((row) => row.date)).size;
 
 function groupBy(rows, keyOf) {
@@ -25,35 +28,42 @@ function groupBy(rows, keyOf) {
 function extremes(candidates, gap) {
   const ranked = candidates.toSorted((a, b) => a.mean - b.mean);
   const [low, high] = [ranked[0], ranked.at(-1)];
-  return low && high.mean - low.mean >= gap ? { low, high } : null;
+  return low && high.mean - low.mean >= gap - ROUNDING ? { low, high } : null;
 }
 
+// The night is left out: a ring worn in bed would make it the calmest time, and the longest stretch.
+const byDay = (minutes) => minutes.filter(({ hour }) => hour >= 6 && hour < 22);
+
 function partOfDay({ hour }) {
-  if (hour < 6 || hour >= 22) return "night";
   if (hour < 12) return "morning";
   return hour < 18 ? "afternoon" : "evening";
 }
 
 function calmTime({ minutes }) {
-  // The night is left out: sleep would nearly always be the calmest time.
-  const parts = [...groupBy(minutes, partOfDay)]
-    .filter(([part, rows]) => part !== "night" && rows.length >= MIN_MINUTES && countDays(rows) >= MIN_DAYS)
-    .map(([part, rows]) => ({ part, minutes: rows.length, mean: sum(rows, "stressSum") / sum(rows, "count") }));
+  const parts = [...groupBy(byDay(minutes), partOfDay)]
+    .filter(([, rows]) => recordedMinutes(rows) >= MIN_MINUTES && countDays(rows) >= MIN_DAYS)
+    .map(([part, rows]) => ({ part, minutes: recordedMinutes(rows), mean: sum(rows, "stressMs") / sum(rows, "recordedMs") }));
   return extremes(parts, MIN_STRESS_GAP);
 }
 
 function longStretches({ minutes, moods }) {
-  const breaks = new Set(moods.filter((mood) => mood.activity === "break").map((mood) => Math.floor(mood.ts / MINUTE) * MINUTE));
+  const breaks = moods
+    .filter((mood) => mood.activity === "break")
+    .map((mood) => mood.ts)
+    .sort((a, b) => b - a);
   const stretches = [];
   let previousTs = -Infinity;
-  for (const { ts, date } of minutes) {
-    if (ts - previousTs > BREAK_MS || breaks.has(ts)) stretches.push({ date, minutes: 0 });
-    stretches.at(-1).minutes++;
-    previousTs = ts;
+  for (const minute of byDay(minutes)) {
+    let paused = minute.ts - previousTs > BREAK_MS;
+    // A break also counts if it was logged in a minute without samples.
+    for (; breaks.at(-1) < minute.ts + MINUTE; breaks.pop()) paused = true;
+    if (paused) stretches.push([]);
+    stretches.at(-1).push(minute);
+    previousTs = minute.ts;
   }
-  const long = stretches.filter((stretch) => stretch.minutes >= LONG_STRETCH_MINUTES);
-  const days = countDays(long);
-  return days >= MIN_DAYS ? { days, longest: Math.max(...long.map((stretch) => stretch.minutes)) } : null;
+  const long = stretches.filter((stretch) => recordedMinutes(stretch) >= LONG_STRETCH_MINUTES);
+  const days = countDays(long.flat());
+  return days >= MIN_DAYS ? { days, longest: Math.max(...long.map(recordedMinutes)) } : null;
 }
 
 function pleasantActivity({ moods }) {
@@ -64,7 +74,7 @@ function pleasantActivity({ moods }) {
 }
 
 /**
- * Each rule returns its evidence, or null. It is given `minutes` in time order, `{ ts, date, hour, count, stressSum }`
- * with the local date and hour, and `moods`, `{ ts, valence, activity }`.
+ * Each rule returns its evidence, or null. It is given `minutes` in time order, `{ ts, date, hour, recordedMs, stressMs }`
+ * with the local date and hour and the stress weighed by time, and `moods`, `{ ts, valence, activity }`.
  */
 export const RULES = { calmTime, longStretches, pleasantActivity };

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { packMinute } from "@els/core/samples/packedMinute";
 import { DEMO_STUDY_CODE } from "@els/core/sync/studyCode";
 import { withRealServer } from "@test/realServer";
 import { createStandIn } from "@test/stand-in/standIn";
 import { startTestClass } from "@test/testClass";
+import { sampleBatch, samplesOf } from "../../../../api/test/testStudy";
+
+const DAY_MS = 86_400_000;
 
 describe.each([
   ["the real API", withRealServer({ demo: true })],
@@ -91,24 +93,50 @@ describe.each([
 
     const join = async () => (participantId = (await call(student, "joinStudy", { body: { code: DEMO_STUDY_CODE } })).participant.id);
     const upload = (route, record) => call(student, route, { body: { participantId, sentAt: Date.now(), records: [record] } });
-    function uploadSamples(...offsets) {
-      const packed = packMinute({ offsets, edas: offsets.map(() => 30_000), levels: offsets.map(() => 50) }, 1);
-      const minutes = [{ startTs: START, data: Buffer.from(packed).toString("base64") }];
-      return call(student, "uploadSamples", { body: { sessionId: session.id, samplingRateHz: 1, minutes } });
-    }
+    const uploadSamples = (of, from, to) => call(student, "uploadSamples", { body: sampleBatch(of, samplesOf(of, to).slice(from)) });
 
     beforeEach(async () => {
       await join();
       await upload("uploadSessions", session);
       await upload("uploadMoodEntries", mood);
-      await uploadSamples(0, 1000);
+      await uploadSamples(session, 0, 2);
       await post(student);
     });
 
     test("takes each sample and record once", async () => {
       expect(await upload("uploadSessions", session)).toEqual({ outcomes: [{ id: session.id, outcome: "stored" }] });
-      expect(await uploadSamples(1000, 2000)).toEqual({ sessionId: session.id, received: 2 });
+      expect(await uploadSamples(session, 1, 3)).toEqual({ sessionId: session.id, received: 2 });
       expect(await call(student, "countMyData")).toEqual({ sessions: 1, samples: 3, moodEntries: 1, submissions: 0, comments: 1, courses: [] });
+    });
+
+    test("recommends from the user's own uploads, in the language asked for, until they are deleted", async () => {
+      const list = async (phone, language) => (await call(phone, "listRecommendations", { query: { language } })).recommendations;
+      expect(await list(student, "en")).toEqual([]);
+      const yesterday = (Math.floor(Date.now() / DAY_MS) - 1) * DAY_MS;
+      for (const [activity, valence] of Array(5)
+        .fill([
+          ["group-work", 5],
+          ["lecture", 2],
+        ])
+        .flat())
+        await upload("uploadMoodEntries", { ...mood, id: randomUUID(), ts: yesterday, valence, context: { activity, place: "campus", note: "" } });
+      for (const daysBefore of [0, 1, 2]) {
+        const long = { ...session, id: randomUUID(), startedAt: yesterday - daysBefore * DAY_MS + DAY_MS / 2 };
+        await upload("uploadSessions", long);
+        await uploadSamples(long, 0, 5000);
+        await uploadSamples(long, 5000, 7200);
+      }
+
+      const found = await list(student, "en");
+      expect(found).toMatchObject([
+        { text: expect.stringMatching(/On 3 days.* 120 minutes/) },
+        { text: expect.stringMatching(/group work.* 5\.0 of 5/) },
+      ]);
+      expect(Date.parse(found[0].basedOnTo) - Date.parse(found[0].basedOnFrom)).toBe(28 * DAY_MS);
+      expect((await list(student, "de"))[1].text).toContain("Gruppenarbeit");
+      expect(await list(classmate, "en")).toEqual([]);
+      await call(student, "deleteStudyData");
+      expect(await list(student, "en")).toEqual([]);
     });
 
     test.each([
@@ -119,7 +147,7 @@ describe.each([
       await expect(upload("uploadSessions", session)).rejects.toMatchObject({ code: "not_participating" });
       await join();
       expect(await upload("uploadMoodEntries", mood)).toMatchObject({ outcomes: [{ outcome: "before_deletion" }] });
-      await expect(uploadSamples(0)).rejects.toMatchObject({ code: "session_unknown" });
+      await expect(uploadSamples(session, 0, 1)).rejects.toMatchObject({ code: "session_unknown" });
       expect(await call(student, "countMyData")).toMatchObject({ sessions: 0, samples: 0, moodEntries: 0, comments });
     });
   });
