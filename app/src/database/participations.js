@@ -21,8 +21,6 @@ export const writeParticipation = (tx, { accountId, participant, deletionStamp, 
     lastSyncAt,
   ]);
 
-export const eraseParticipations = (tx) => tx.run("DELETE FROM participations");
-
 /** After a server-side deletion: all that the account has on this phone stays here for good. No date is asked, as clocks can be wrong. */
 export async function withholdRecords(tx, accountId) {
   await writeRecommendations(tx, accountId, []);

@@ -6,5 +6,3 @@ export async function readRecommendations(tx, accountId) {
 
 export const writeRecommendations = (tx, accountId, list) =>
   tx.run("INSERT OR REPLACE INTO recommendations VALUES (?, ?)", [accountId, JSON.stringify(list)]);
-
-export const eraseRecommendations = (tx) => tx.run("DELETE FROM recommendations");

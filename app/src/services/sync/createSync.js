@@ -1,7 +1,6 @@
-import { claimRecords, eraseParticipations, NO_PARTICIPATION } from "@/database/participations";
-import { eraseRecommendations } from "@/database/recommendations";
+import { claimRecords, NO_PARTICIPATION } from "@/database/participations";
 import { countInState, countUnowned, countUnsynced, replaceState } from "@/database/syncStates";
-import { RECOMMENDATIONS, RECORD_TOPICS } from "@/entities/syncRules";
+import { RECORD_TOPICS } from "@/entities/syncRules";
 import { createStore } from "@/services/store";
 import { createParticipation } from "./participation";
 import { createRecommendations } from "./recommendations";
@@ -73,12 +72,10 @@ export async function createSync({ feedback, foreground, recorder, ...parts }) {
         if (choice === "all") await feedback.erase(store.get().accountId);
       }),
 
-    /** For "delete all local data": stops uploading and forgets every account's study. */
+    /** For "delete all local data", which empties the tables: stops uploading and forgets the account's study. */
     erase: () =>
       runner.exclusively(async () => {
         await settings.update({ syncEnabled: false, studyCode: null, syncAccountId: null });
-        await db.write([], eraseParticipations);
-        await db.write([RECOMMENDATIONS], eraseRecommendations);
         store.set({ accountId: null, ...NO_PARTICIPATION });
       }),
 

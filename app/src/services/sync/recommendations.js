@@ -11,11 +11,9 @@ export function createRecommendations({ db, backend }) {
       const { recommendations } = await backend.call(accountId, "listRecommendations", { query: { language } });
       await db.write([RECOMMENDATIONS], async (tx) => {
         // A reply that was under way during a deletion must not bring anything back.
-        const { deletionStamp, participant } = await readParticipation(tx, accountId);
-        const deleted = deletionStamp !== before.deletionStamp || (before.participant && !participant);
-        if (!deleted) await writeRecommendations(tx, accountId, recommendations);
+        const { deletionStamp } = await readParticipation(tx, accountId);
+        if (deletionStamp === before.deletionStamp) await writeRecommendations(tx, accountId, recommendations);
       });
-      return recommendations;
     },
   };
 }

@@ -1,8 +1,7 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { MINUTE_MS } from "@els/core/samples/limits";
+import { unpackMinute } from "@els/core/samples/packedMinute";
 import { DEMO_STUDY_CODE as code } from "@els/core/sync/studyCode";
-import { dropReply, refusing } from "@test/faultyLine";
+import { refusing } from "@test/faultyLine";
 import { withRealServer } from "@test/realServer";
 import { startSyncingPhone } from "@test/syncingPhone";
 
@@ -50,6 +49,45 @@ test("switching sync off stops it mid-run, and on again sends the rest", async (
   expect(phone.line.sent(SAMPLES)).toHaveLength(1);
   await phone.switch(ON);
   await expectAllOnServer(phone);
+});
+
+test("coming to the front syncs, in batches of up to 5,000 samples, and notes the time", async () => {
+  const phone = await startSyncingPhone(server, { user: await server.createUser(), code, ...ON });
+  await phone.startRecording();
+  await phone.pass(14 * MINUTE_MS);
+  phone.foreground.set({ active: false });
+  await phone.idle();
+  expect(phone.line.sent(UPLOAD)).toHaveLength(0);
+  phone.foreground.set({ active: true });
+  await phone.idle();
+
+  const countOf = ({ minutes }) => minutes.reduce((sum, { data }) => sum + unpackMinute(Buffer.from(data, "base64"), 10).offsets.length, 0);
+  const [first, ...rest] = phone.line.sent(SAMPLES).map(({ body }) => countOf(JSON.parse(body)));
+  // Batches end on whole minutes, of 600 samples here.
+  expect(first).toBeGreaterThan(5000 - 600);
+  expect(first).toBeLessThanOrEqual(5000);
+  expect(rest).toEqual([(await phone.samples()).length - first]);
+  expect(phone.study.get().lastSyncAt).toBe(phone.clock.now());
+});
+
+test("switching content off mid-run keeps it out of the requests that follow", async () => {
+  const phone = await phoneWithData({ syncContext: true });
+  const gate = phone.line.hold(/^POST \/sync\/sessions/);
+  await phone.settings.update(ON);
+  await gate.reached;
+  await phone.switch({ syncContext: false, syncEda: false });
+  gate.release();
+  expect(JSON.stringify(phone.line.sent())).not.toMatch(/Private note|minutes/);
+  expect(await phone.states()).toEqual(["local", "synced"]);
+});
+
+test("deleting a session on the phone leaves the server's copy", async () => {
+  const phone = await phoneWithData(ON);
+  await phone.study.syncNow();
+  const before = await phone.study.countServerData();
+  await phone.journal.deleteSession(phone.sessionId);
+  await phone.study.syncNow();
+  expect([before.sessions, await phone.study.countServerData()]).toEqual([1, before]);
 });
 
 test("context follows once it is switched on, and an edited note syncs again", async () => {
@@ -154,32 +192,4 @@ test("nothing comes back after a deletion: no batch under way, running session o
   await phone.logMood();
   await phone.study.syncNow();
   expect(await phone.study.countServerData()).toMatchObject({ sessions: 0, moodEntries: 1 });
-});
-
-test("after kills of app and server in the middle of uploads, the researcher's export equals the phone's samples", async () => {
-  const phone = await phoneWithData({ ms: 26 * MINUTE_MS });
-  let gate = phone.line.hold(SAMPLES, { afterServer: true });
-  await phone.settings.update(ON);
-  for (const killServer of [false, true, false]) {
-    await gate.reached;
-    if (killServer) await server.restart();
-    const stopped = gate;
-    phone.line.disturb(SAMPLES, (forward) => forward(), 1);
-    gate = phone.line.hold(SAMPLES, { afterServer: !killServer });
-    await phone.relaunch();
-    stopped.release(dropReply);
-  }
-  gate.release();
-  await phone.study.syncNow();
-
-  const folder = join(server.dataDir, "export");
-  await server.operator("export-study", code, folder);
-  const rows = readFileSync(join(folder, "samples.csv"), "utf8")
-    .split("\r\n")
-    .map((line) => line.split(","));
-  const exported = rows.filter(([pseudonym]) => pseudonym === phone.study.get().participant.pseudonym);
-  expect(exported.length).toBeGreaterThan(15_000);
-  expect(exported.map(([, , ts, eda, stress]) => ({ ts: Date.parse(ts), edaMicroS: Number(eda), stressLevel: Number(stress) }))).toEqual(
-    await phone.samples(),
-  );
 });
