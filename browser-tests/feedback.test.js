@@ -223,7 +223,7 @@ test("a student sees their extension and what an edited submission said before, 
   await course.extend(assignment, student, "2040-03-07T09:00:00Z");
   await course.edit(student, await course.submit(student, assignment, { body: "First thought" }), { body: "Second thought" });
   const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE);
-  await openCard(app, "Extended to Wed, 7 Mar 2040, 10:00");
+  await openCard(app, "Extended until Wed, 7 Mar 2040, 10:00");
   await app.button("feedback.work.showEarlier").click();
   await expect(cards(app, "Second thought")).toContainText("First thought");
 

@@ -129,7 +129,7 @@ test("a teacher renames the course, renews and closes its code, and manages 300 
   await app.page.getByRole("radio", { name: "Second Teacher" }).click();
   await app.confirm("teaching.members.add");
   await expect(app.words("301 students · 2 teachers")).toBeVisible();
-  await app.field("teaching.courseTitle").fill("Statistics II");
+  await app.field("courses.name").fill("Statistics II");
   await app.button("teaching.rename").click();
   await expect.poll(() => course.data(colleague, "getCourse")).toMatchObject({ title: "Statistics II", role: "teacher" });
 });

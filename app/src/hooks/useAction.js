@@ -2,9 +2,12 @@ import { useRef, useState } from "react";
 import { useWording } from "@/context/AppearanceContext";
 import { usePrompts } from "@/context/PromptContext";
 
+/** The text at `${errorTexts}.${error.code}`, or a general one. */
+export const failureText = (t, error, errorTexts) => t(`${errorTexts}.${error.code}`, { defaultValue: t("common.actionFailed") });
+
 /**
  * Returns `[run, busy]` for something the user starts. A second tap while it runs does nothing.
- * A failure is shown with the text at `${errorTexts}.${error.code}`, or a general one.
+ * A failure is shown as its `failureText`.
  */
 export function useAction(action, errorTexts) {
   const { t } = useWording();
@@ -19,7 +22,7 @@ export function useAction(action, errorTexts) {
     try {
       await action(...args);
     } catch (error) {
-      notify(t(`${errorTexts}.${error.code}`, { defaultValue: t("common.actionFailed") }));
+      notify(failureText(t, error, errorTexts));
     } finally {
       running.current = false;
       setBusy(false);

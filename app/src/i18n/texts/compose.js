@@ -17,8 +17,7 @@ export default {
     startTimeHint: "When the recording began, at 0:00 in the transcript (%{zone}).",
     post: "Post to the course",
     submit: "Submit",
-    gone: "This item is no longer available.",
-    editClosed: "The original can no longer be edited. Your text will be sent as a new item.",
+    editClosed: "The original can no longer be edited. Your text will be sent as a new post.",
     draftFailed: "The draft could not be stored. Check the free storage, and keep this screen open until you have sent it.",
     discard: {
       action: "Discard draft",
@@ -48,7 +47,7 @@ export default {
       showTask: "Show the task",
       hideTask: "Hide the task",
       isLate: "The deadline has passed. You can still submit, and it will be marked late.",
-      versionIsLate: "The deadline has passed. The newest version counts, so this one marks your work as late.",
+      versionIsLate: "The deadline has passed. The newest version counts, so a new one marks your work as late.",
       editIsLate: "The deadline has passed. Saving this edit marks your submission as late. The earlier text stays visible.",
     },
     offer: {
@@ -84,7 +83,6 @@ export default {
     },
     preview: {
       heading: "Preview",
-      passages: { one: "1 passage", other: "%{count} passages" },
       untimed: "no times",
       advice: "Transcripts often name students. Check the names before you send this.",
       removeAll: "Remove all",
@@ -92,7 +90,6 @@ export default {
       found: { zero: "No passage has these words.", one: "1 passage found", other: "%{count} passages found" },
     },
     passage: {
-      number: "Passage %{number}",
       correctNumber: "Correct passage %{number}",
       removeNumber: "Remove passage %{number}",
       correct: "Correct the passage",
@@ -117,7 +114,7 @@ export default {
     newTitle: { assignment: "Neue Aufgabe", transcript: "Neues Transkript", submission: "Ihre Abgabe" },
     editTitle: { assignment: "Aufgabe bearbeiten", transcript: "Transkript bearbeiten", submission: "Abgabe bearbeiten" },
     title: "Titel",
-    body: { assignment: "Aufgabenstellung", transcript: "Text", submission: "Ihre Antwort" },
+    body: { assignment: "Aufgabenstellung", transcript: "Text", submission: "Ihre Lösung" },
     draftHint: "Ihr Entwurf wird beim Tippen auf diesem Gerät gespeichert.",
     transcriptHint: "Eine Einleitung oder ein kurzes Transkript. Eine ganze Vorlesung importieren Sie unten.",
     giveDue: "Frist setzen",
@@ -131,7 +128,6 @@ export default {
     startTimeHint: "Wann die Aufnahme begann, also 0:00 im Transkript (%{zone}).",
     post: "Im Kurs veröffentlichen",
     submit: "Abgeben",
-    gone: "Dieser Beitrag ist nicht mehr verfügbar.",
     editClosed: "Das Original lässt sich nicht mehr bearbeiten. Ihr Text wird als neuer Beitrag gesendet.",
     draftFailed: "Der Entwurf konnte nicht gespeichert werden. Prüfen Sie den freien Speicher und lassen Sie diese Seite bis zum Senden offen.",
     discard: {
@@ -165,9 +161,9 @@ export default {
       newVersion: "Dies wird Version %{version}. Frühere bleiben sichtbar.",
       showTask: "Aufgabe anzeigen",
       hideTask: "Aufgabe ausblenden",
-      isLate: "Die Frist ist vorbei. Sie können noch abgeben; die Abgabe wird als verspätet markiert.",
-      versionIsLate: "Die Frist ist vorbei. Es zählt die neueste Version, daher gilt Ihre Abgabe damit als verspätet.",
-      editIsLate: "Die Frist ist vorbei. Wenn Sie speichern, gilt Ihre Abgabe als verspätet. Der frühere Text bleibt sichtbar.",
+      isLate: "Die Frist ist abgelaufen. Sie können noch abgeben; die Abgabe wird als verspätet markiert.",
+      versionIsLate: "Die Frist ist abgelaufen. Es zählt die neueste Version, mit einer neuen gilt Ihre Abgabe also als verspätet.",
+      editIsLate: "Die Frist ist abgelaufen. Wenn Sie speichern, gilt Ihre Abgabe als verspätet. Der frühere Text bleibt sichtbar.",
     },
     offer: {
       captions: "Das sieht nach Untertiteln aus. Ein Import macht daraus lesbare Passagen mit Zeiten und Namen.",
@@ -202,7 +198,6 @@ export default {
     },
     preview: {
       heading: "Vorschau",
-      passages: { one: "1 Passage", other: "%{count} Passagen" },
       untimed: "ohne Zeiten",
       advice: "Transkripte nennen oft Studierende. Prüfen Sie die Namen vor dem Senden.",
       removeAll: "Alle entfernen",
@@ -210,7 +205,6 @@ export default {
       found: { zero: "Keine Passage enthält diese Wörter.", one: "1 Passage gefunden", other: "%{count} Passagen gefunden" },
     },
     passage: {
-      number: "Passage %{number}",
       correctNumber: "Passage %{number} korrigieren",
       removeNumber: "Passage %{number} entfernen",
       correct: "Passage korrigieren",

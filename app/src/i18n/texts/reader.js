@@ -1,7 +1,5 @@
 export default {
   en: {
-    transcript: "Transcript",
-    submission: "Submission",
     text: "Full text",
     passages: { one: "1 passage", other: "%{count} passages" },
     numbered: "Passage %{number}",
@@ -39,7 +37,7 @@ export default {
       summary: "%{tally}. Most: %{place}",
       none: "No questions on a passage yet",
       noneText: "When students ask about a passage or say “me too”, it shows here.",
-      caption: "Made from students' questions and “me too” alone. In the strip the dark part of a bar is questions, the pale part “me too”.",
+      caption: "Made from students' questions and “me too” alone. In the strip the strong part of a bar is questions, the pale part “me too”.",
     },
     stress: {
       title: "My stress in this lecture",
@@ -61,8 +59,6 @@ export default {
     },
   },
   de: {
-    transcript: "Transkript",
-    submission: "Abgabe",
     text: "Vollständiger Text",
     passages: { one: "1 Passage", other: "%{count} Passagen" },
     numbered: "Passage %{number}",

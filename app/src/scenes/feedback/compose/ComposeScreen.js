@@ -3,11 +3,11 @@ import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { useFeedback, useUser, useWatching } from "@/hooks/useFeedback";
+import { useFeedback, useUser } from "@/hooks/useFeedback";
 import { useStored } from "@/hooks/useStored";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
+import { draftKeysOf } from "@/services/feedback/composition";
 import { ComposeForm } from "./ComposeForm";
-import { draftKeysOf } from "./composition";
 
 function Compose({ courseId, kind, parentId, itemId }) {
   const { t } = useWording();
@@ -32,12 +32,9 @@ function Compose({ courseId, kind, parentId, itemId }) {
   }
   return (
     <Screen title={title}>
-      <Loaded query={start}>{() => <EmptyState icon="file-hidden" title={t("compose.gone")} />}</Loaded>
+      <Loaded query={start}>{() => <EmptyState icon="file-hidden" title={t("feedback.item.gone")} />}</Loaded>
     </Screen>
   );
 }
 
-export function ComposeScreen({ route }) {
-  useWatching(route.params.courseId);
-  return <CourseGate courseId={route.params.courseId}>{() => <Compose {...route.params} />}</CourseGate>;
-}
+export const ComposeScreen = courseScreen(Compose);

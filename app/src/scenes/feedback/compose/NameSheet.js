@@ -6,8 +6,8 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
-import { speakersOf } from "./passageEdits";
-import { spokenForms, withNameReplaced } from "./spokenNames";
+import { speakersOf } from "@/entities/passageEdits";
+import { spokenForms, withNameReplaced } from "@/entities/spokenNames";
 
 const MOST_SPEAKERS_SHOWN = 30;
 const isName = (text) => text.trim() !== "" && text.length <= MAX_SPEAKER_CHARS;
@@ -33,7 +33,7 @@ function NameChoice({ passages, onChoose }) {
       {shown.length > 0 && (
         <RowGroup>
           {shown.map(({ name, count }) => (
-            <LinkRow key={name} title={name} description={t("compose.preview.passages", { count })} onPress={() => onChoose(name)} />
+            <LinkRow key={name} title={name} description={t("reader.passages", { count })} onPress={() => onChoose(name)} />
           ))}
         </RowGroup>
       )}

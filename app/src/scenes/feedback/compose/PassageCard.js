@@ -5,17 +5,18 @@ import { Fill, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { Highlighted } from "@/scenes/feedback/items/Highlighted";
+import { sourceOf } from "@/scenes/feedback/parts/placeName";
 
 export const PassageCard = memo(function PassageCard({ passage, number, terms, onCorrect, onRemove }) {
-  const { t, format } = useWording();
-  const place = passage.startMs === null ? t("compose.passage.number", { number }) : format.elapsed(passage.startMs);
+  const wording = useWording();
+  const { t } = wording;
 
   return (
     <Card gap={0} style={{ paddingTop: 4, marginBottom: 8 }}>
       <Row gap={0} style={{ marginRight: -12 }}>
         <Fill>
           <Text variant="label" color="primary">
-            {passage.speaker ? `${place} · ${passage.speaker}` : place}
+            {sourceOf(wording, passage, number - 1)}
           </Text>
         </Fill>
         <IconButton icon="pencil-outline" label={t("compose.passage.correctNumber", { number })} onPress={() => onCorrect(passage)} />

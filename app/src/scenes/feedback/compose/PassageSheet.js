@@ -5,8 +5,8 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
-import { problemsIn } from "./formFields";
-import { useProblemText } from "./useProblemText";
+import { problemsIn } from "@/entities/postForm";
+import { useProblemText } from "@/scenes/feedback/parts/useProblemText";
 
 export function PassageSheet({ passage, onSave, onClose }) {
   const { t } = useWording();

@@ -6,8 +6,8 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
+import { useProblemText } from "@/scenes/feedback/parts/useProblemText";
 import { NameSheet } from "./NameSheet";
-import { useProblemText } from "./useProblemText";
 
 /** The head of the preview: what was imported, and the tools that work on all of it. */
 export function PreviewTools({ passages, finder, problem, onChange, onLayout }) {
@@ -20,7 +20,7 @@ export function PreviewTools({ passages, finder, problem, onChange, onLayout }) 
   return (
     <Stack gap={8} onLayout={onLayout}>
       <Text variant="section">{t("compose.preview.heading")}</Text>
-      <Text variant="strong">{`${t("compose.preview.passages", { count: passageCount })} · ${length}`}</Text>
+      <Text variant="strong">{`${t("reader.passages", { count: passageCount })} · ${length}`}</Text>
       <Text variant="secondary">{t("compose.preview.advice")}</Text>
       {problem && <Notice tone="error" text={textOf(problem)} />}
       <Row wrap>

@@ -2,22 +2,12 @@ import { isLate } from "@els/core/feedback/deadlines";
 import { useState } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
-import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback } from "@/hooks/useFeedback";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
-
-function Fact({ icon, text }) {
-  return (
-    <Row style={{ alignItems: "flex-start" }}>
-      <Icon name={icon} size={18} />
-      <Text variant="secondary">{text}</Text>
-    </Row>
-  );
-}
+import { Fact } from "@/scenes/feedback/parts/Fact";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 
 /** The task, who will see the answer, and what the deadline means for it. `edited` is the submission that is being changed, if any. */
 export function SubmissionBrief({ place: { courseId, parentId }, edited, now }) {

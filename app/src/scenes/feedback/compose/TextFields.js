@@ -6,10 +6,10 @@ import { Notice } from "@/components/Notice";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
 import { GROWS_WITH_TEXT } from "@/platform/keyboard";
-import { onSendKeys } from "@/scenes/feedback/items/sendKeys";
+import { onSendKeys } from "@/scenes/feedback/parts/sendKeys";
+import { useProblemText } from "@/scenes/feedback/parts/useProblemText";
 import { ImportFailure } from "./ImportFailure";
 import { DueFields, LectureFields } from "./TimeFields";
-import { useProblemText } from "./useProblemText";
 
 function ImportOffer({ body, importer, hasPassages }) {
   const { t } = useWording();

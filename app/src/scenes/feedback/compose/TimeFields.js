@@ -6,8 +6,8 @@ import { RowGroup, SwitchRow } from "@/components/Rows";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { daySpan, timeZoneName } from "@/entities/calendar";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
-import { movedLecture } from "./formFields";
+import { movedLecture } from "@/entities/postForm";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 
 export function DueFields({ fields: { hasDueAt, dueAt }, change, error, now }) {
   const { t } = useWording();
@@ -29,7 +29,7 @@ export function DueLine({ fields: { hasDueAt, dueAt } }) {
   const moment = useMoment();
   return (
     <Text center variant="secondary">
-      {hasDueAt ? t("teaching.due", { when: moment(dueAt) }) : t("teaching.noDeadline")}
+      {hasDueAt ? t("feedback.tags.due", { when: moment(dueAt) }) : t("teaching.noDeadline")}
     </Text>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useServices } from "@/context/ServicesContext";
 import { useStore } from "@/hooks/useStore";
-import { createComposition } from "./composition";
+import { createComposition } from "@/services/feedback/composition";
 
 /** A composition's state and its methods. It is made once, from the `draft` that was stored when the form opened. */
 export function useComposition(options) {

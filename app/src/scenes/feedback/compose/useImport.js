@@ -2,9 +2,9 @@ import { importTranscriptFile, importTranscriptText, TranscriptError } from "@el
 import { MAX_FILE_BYTES } from "@els/core/transcripts/limits";
 import { useState } from "react";
 import { useWording } from "@/context/AppearanceContext";
+import { withIds } from "@/entities/passageEdits";
 import { pickFile } from "@/platform/pickFile";
 import { newId } from "@/services/newId";
-import { withIds } from "./passageEdits";
 
 // The importer holds the thread, so the busy state has to be on screen before it starts.
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

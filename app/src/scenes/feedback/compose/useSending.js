@@ -1,11 +1,11 @@
-import { editableUntil } from "@els/core/feedback/permissions";
 import { useMemo, useState } from "react";
 import { useWording } from "@/context/AppearanceContext";
 import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
+import { isPastEditing } from "@/entities/itemRules";
+import { contentOf, isSameText, problemOfPassages, problemsOfFields } from "@/entities/postForm";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { contentOf, isSameText, problemOfPassages, problemsOfFields } from "./formFields";
 
 /**
  * Checks the form and queues it. `problems` stay empty until the first try. `passages` are those on screen, or undefined while the
@@ -18,7 +18,7 @@ export function useSending({ place: { courseId, kind, parentId }, item, keys, co
   const leave = useLeaveGuard(composition.unsaved);
   const [tried, setTried] = useState(false);
 
-  const asNew = Boolean(item) && item.unsent !== "create" && (item.deleted || item.failure === "edit_window_closed" || now > editableUntil(item));
+  const asNew = Boolean(item) && isPastEditing(item, now);
   const isEdit = Boolean(item) && !asNew;
   const ready = !importing && (isEdit || Boolean(passages));
   const sentPassages = isEdit ? composition.passages : passages;

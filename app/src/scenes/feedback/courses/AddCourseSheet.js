@@ -7,7 +7,7 @@ import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { useAction } from "@/hooks/useAction";
+import { failureText, useAction } from "@/hooks/useAction";
 
 const WAYS = {
   join: {
@@ -36,7 +36,7 @@ export function AddCourseSheet({ way, onAdded, onClose }) {
 
   const [submit, busy] = useAction(async () => {
     if (!isValid(clean(typed))) return setError(t(`courses.${field}Invalid`));
-    await feedback[method](clean(typed)).then(onAdded, ({ code }) => setError(t(`errors.${code}`, { defaultValue: t("common.actionFailed") })));
+    await feedback[method](clean(typed)).then(onAdded, (failure) => setError(failureText(t, failure, "errors")));
   });
   function change(text) {
     setTyped(text);

@@ -4,9 +4,11 @@ import { Fill, Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 
 export function CourseCard({ course, onPress }) {
   const { t, format } = useWording();
+  const moment = useMoment();
   const { title, member, role, teacherNames, studentCount, unreadCount, pendingCount, failedCount, nextDue } = course;
   const people = role === "teacher" ? t("courses.students", { count: studentCount }) : teacherNames.join(", ");
   const tags = [
@@ -31,7 +33,7 @@ export function CourseCard({ course, onPress }) {
             <Text variant="label" numberOfLines={2}>
               {nextDue.title}
             </Text>
-            <Text variant="secondary">{t("feedback.tags.due", { when: format.dateTime(nextDue.dueAt) })}</Text>
+            <Text variant="secondary">{t("feedback.tags.due", { when: moment(nextDue.dueAt) })}</Text>
           </Fill>
         </Row>
       ) : null}

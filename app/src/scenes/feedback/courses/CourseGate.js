@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/context/AppearanceContext";
-import { useFeedback, useUser } from "@/hooks/useFeedback";
+import { useFeedback, useUser, useWatching } from "@/hooks/useFeedback";
 import { SignInHint } from "./SignInHint";
 
 /** Calls `children` with the COURSE. Without it, shows a screen that says why: the sign-in or the membership can end at any time. */
@@ -22,3 +22,10 @@ export function CourseGate({ courseId, children }) {
     </Screen>
   );
 }
+
+/** Makes a screen that keeps its course fresh while it is in front. `View` gets the route's params and the `course`. */
+export const courseScreen = (View) =>
+  function CourseScreen({ route: { params } }) {
+    useWatching(params.courseId);
+    return <CourseGate courseId={params.courseId}>{(course) => <View course={course} {...params} />}</CourseGate>;
+  };

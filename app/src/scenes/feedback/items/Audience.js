@@ -7,30 +7,20 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useWording } from "@/context/AppearanceContext";
+import { audienceOf } from "@/entities/itemRules";
 import { AUDIENCE_ICONS } from "./itemWords";
 
-/** Who will see a comment below `ancestors`. Under a private or hidden item that is its student, whatever was chosen. */
-function describe(visibility, { role, ancestors }, t) {
-  const closed = ancestors.filter((item) => item.visibility === "teachers" || item.hidden);
-  const inherits = closed.length > 0 && (visibility !== "teachers" || ancestors[0].visibility === "teachers");
-  if (role === "student") return t(`feedback.audience.${inherits || visibility === "teachers" ? "youAndTeachers" : visibility}`);
-  if (!inherits) return t(`feedback.audience.${visibility}`);
-  const student = closed.find((item) => item.authorRole !== "teacher");
-  return student
-    ? t("feedback.audience.studentAndTeachers", { name: student.authorName ?? t("feedback.audience.itsAuthor") })
-    : t("feedback.audience.teachers");
-}
-
 /** Says who will see a comment, and offers the other `choices`. */
-export function Audience({ value, choices, onChange, ...place }) {
+export function Audience({ value, choices, onChange, role, ancestors }) {
   const { t } = useWording();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
+  const { circle, student } = audienceOf(value, role, ancestors);
   const line = (
     <>
       <Icon name={AUDIENCE_ICONS[value]} size={18} />
       <Text variant="label" color="primary">
-        {describe(value, place, t)}
+        {t(`feedback.audience.${circle}`, { name: student?.authorName ?? t("feedback.audience.itsAuthor") })}
       </Text>
     </>
   );

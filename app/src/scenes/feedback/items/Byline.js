@@ -3,9 +3,9 @@ import { Icon } from "@/components/Icon";
 import { Fill, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
-import { useServices } from "@/context/ServicesContext";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 import { textRoleOn } from "@/theme/colors";
-import { authorOf, KIND_ICONS, momentOf } from "./itemWords";
+import { authorOf, KIND_ICONS } from "./itemWords";
 
 function initialsOf(name) {
   const letters = name.match(/\S+/g)?.map((word) => [...word][0].toUpperCase()) ?? [];
@@ -31,9 +31,9 @@ function Avatar({ item }) {
 
 /** Who wrote an item, in which role, and when. */
 export function Byline({ item, style }) {
-  const { t, format } = useWording();
-  const { clock } = useServices();
-  const facts = [t(`account.roles.${item.authorRole}`), momentOf(item.createdAt, format, clock.now()), item.edited && t("feedback.item.edited")];
+  const { t } = useWording();
+  const moment = useMoment();
+  const facts = [t(`account.roles.${item.authorRole}`), moment(item.createdAt), item.edited && t("feedback.item.edited")];
   return (
     <Row gap={10} style={style}>
       <Avatar item={item} />

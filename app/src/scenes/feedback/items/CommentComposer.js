@@ -8,12 +8,13 @@ import { TextField } from "@/components/TextField";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
+import { failureText } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
 import { useFeedback } from "@/hooks/useFeedback";
 import { GROWS_WITH_TEXT } from "@/platform/keyboard";
+import { onSendKeys } from "@/scenes/feedback/parts/sendKeys";
 import { CONTROL_HEIGHT } from "@/theme/sizes";
 import { Audience } from "./Audience";
-import { onSendKeys } from "./sendKeys";
 import { useCourseRole } from "./useCourseRole";
 
 const ancestorsIn = (conversation) => conversation?.ancestors ?? [];
@@ -63,7 +64,7 @@ function Composer({ courseId, parent, passage, draftKey, onSent, autoFocus }) {
       onSent?.(id);
     } catch (error) {
       change({ body: [body, typed.current].filter(Boolean).join("\n") });
-      notify(t(`errors.${error.code}`, { defaultValue: t("common.actionFailed") }));
+      notify(failureText(t, error, "errors"));
     }
   }
 

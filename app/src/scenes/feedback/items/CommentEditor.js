@@ -7,7 +7,7 @@ import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
-import { onSendKeys } from "./sendKeys";
+import { onSendKeys } from "@/scenes/feedback/parts/sendKeys";
 
 /** Closing it keeps the changed text as a draft, and only "Discard" drops that. */
 function CommentEditor({ item, onClose }) {

@@ -6,9 +6,11 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { useFeedback, useOffline } from "@/hooks/useFeedback";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 
 function Texts({ item }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const moment = useMoment();
   const look = { paddingLeft: 10, borderLeftWidth: 3, borderColor: useColors().outlineVariant };
   const query = useFeedback("earlierTexts", [item.courseId, item.id]);
   if (useOffline() && query.isError) return <Notice text={t("errors.offline")} />;
@@ -18,7 +20,7 @@ function Texts({ item }) {
       {({ texts }) =>
         texts.map(({ revision, body, passages, receivedAt, late }) => (
           <Stack key={revision} gap={2} style={look}>
-            <Text variant="label">{t(`feedback.work.${late ? "receivedLate" : "received"}`, { when: format.dateTime(receivedAt) })}</Text>
+            <Text variant="label">{t(`feedback.work.${late ? "receivedLate" : "received"}`, { when: moment(receivedAt) })}</Text>
             <Text selectable variant="secondary">
               {[body, ...passages.map((passage) => passage.text)].filter(Boolean).join("\n\n")}
             </Text>
@@ -33,7 +35,7 @@ function Texts({ item }) {
 export function EarlierTexts({ item }) {
   const { t } = useWording();
   const [open, setOpen] = useState(false);
-  if (item.revision < 2 || item.deleted) return null;
+  if (item.revision < 2) return null;
   const label = t(open ? "feedback.work.hideEarlier" : "feedback.work.showEarlier");
   return (
     <>

@@ -2,8 +2,10 @@ import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
+import { hasSubmitted } from "@/entities/itemRules";
 import { useFeedback } from "@/hooks/useFeedback";
-import { AUDIENCE_ICONS, momentOf } from "./itemWords";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
+import { AUDIENCE_ICONS } from "./itemWords";
 import { useCourseRole } from "./useCourseRole";
 
 // A student's copy of a course holds no submissions but their own.
@@ -11,18 +13,17 @@ const OWN_WORK = { kinds: ["submission"], limit: 500 };
 
 function useSubmitted({ courseId, id, kind }) {
   const enabled = useCourseRole(courseId) === "student" && kind === "assignment";
-  const select = ({ items }) => items.some((work) => work.parentId === id && work.unsent !== "create" && !work.deleted);
+  const select = ({ items }) => hasSubmitted(items, id);
   return useFeedback("thread", [courseId, OWN_WORK], { enabled, select, staleTime: Infinity }).data;
 }
 
-function tagsOf(item, submitted, { t, format }, now) {
+function tagsOf(item, submitted, { t, format, moment, now }) {
   const tag = (key, icon, tone, values) => ({ label: t(`feedback.tags.${key}`, values), icon, tone });
   const dueAt = item.kind === "assignment" && (item.effectiveDueAt ?? item.dueAt);
   const extended = dueAt && Date.parse(dueAt) > Date.parse(item.dueAt);
   return [
     item.pinned && tag("pinned", "pin-outline", "accent"),
-    dueAt &&
-      tag(extended ? "extended" : "due", "calendar-clock", Date.parse(dueAt) < now ? "neutral" : "info", { when: momentOf(dueAt, format, now) }),
+    dueAt && tag(extended ? "extended" : "due", "calendar-clock", Date.parse(dueAt) < now ? "neutral" : "info", { when: moment(dueAt) }),
     submitted && tag("submitted", "check-circle-outline", "success"),
     item.lectureDate && tag("lecture", "calendar-outline", "neutral", { date: format.date(item.lectureDate) }),
     item.durationMs && { label: format.duration(item.durationMs / 60_000), icon: "timer-outline" },
@@ -35,7 +36,7 @@ function tagsOf(item, submitted, { t, format }, now) {
 }
 
 export function ItemTags({ item }) {
-  const tags = tagsOf(item, useSubmitted(item), useWording(), useServices().clock.now());
+  const tags = tagsOf(item, useSubmitted(item), { ...useWording(), moment: useMoment(), now: useServices().clock.now() });
   if (!tags.length) return null;
   return (
     <Row wrap gap={6}>

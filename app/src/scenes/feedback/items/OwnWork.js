@@ -52,7 +52,7 @@ export function OwnWork({ assignment, versions, onReply }) {
             label={t(newest ? "feedback.work.resubmit" : "feedback.work.submit")}
             onPress={compose}
           />
-          {overdue ? <Text variant="secondary">{t("feedback.work.overdue")}</Text> : null}
+          {overdue ? <Text variant="secondary">{t(newest ? "compose.brief.versionIsLate" : "compose.brief.isLate")}</Text> : null}
         </>
       )}
       <OtherVersions versions={versions} shown={newest} />

@@ -1,9 +1,9 @@
-import { refusalToToggle } from "@els/core/feedback/permissions";
 import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
+import { offersMeToo } from "@/entities/itemRules";
 import { useAction } from "@/hooks/useAction";
 import { DeliveryMark } from "./Delivery";
 
@@ -15,8 +15,7 @@ function MeToo({ item, role }) {
   const [toggle] = useAction(() => feedback.setMeToo(item.courseId, item.id, !item.meToo), "errors");
   const label = t(item.meTooCount ? "feedback.item.meTooCount" : "feedback.item.meToo", { total: item.meTooCount });
 
-  const offered = !refusalToToggle(role, "meToo", item) && (item.authorRole === "student" || item.meToo);
-  if (!offered) return item.meTooCount ? <Tag icon="hand-back-right-outline" label={label} /> : null;
+  if (!offersMeToo(role, item)) return item.meTooCount ? <Tag icon="hand-back-right-outline" label={label} /> : null;
   const icon = item.meToo ? "hand-back-right" : "hand-back-right-outline";
   return <Button compact kind="text" role="switch" aria-checked={item.meToo} icon={icon} label={label} onPress={toggle} style={TIGHT} />;
 }
@@ -26,7 +25,7 @@ export function Reactions({ item, role, onReply, onRead, counted }) {
   const { t } = useWording();
   const label =
     counted && item.replyCount
-      ? t("feedback.item.replies", { count: item.replyCount })
+      ? t(item.title ? "feedback.item.commentCount" : "feedback.item.replies", { count: item.replyCount })
       : t(item.title ? "feedback.item.comment" : "feedback.item.reply");
   return (
     <Row wrap gap={0} style={{ columnGap: 4, paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>

@@ -16,9 +16,3 @@ export function headlineOf(item, t) {
   if (item.kind === "submission") return t("feedback.item.submissionBy", { name: authorOf(item, t) });
   return `${authorOf(item, t)}: ${item.excerpt ?? item.body}`;
 }
-
-/** Names the year only when it is not this one. */
-export function momentOf(when, format, now) {
-  const thisYear = new Date(when).getFullYear() === new Date(now).getFullYear();
-  return thisYear ? format.dateTime(when) : `${format.date(when)}, ${format.time(when)}`;
-}

@@ -8,8 +8,8 @@ import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useFeedback } from "@/hooks/useFeedback";
-import { PeopleSearch, usePeopleSearch } from "./PeopleSearch";
-import { useSheetAction } from "./useSheetAction";
+import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/parts/PeopleSearch";
+import { useSheetAction } from "@/scenes/feedback/parts/useSheetAction";
 
 const MOST_SHOWN = 6;
 

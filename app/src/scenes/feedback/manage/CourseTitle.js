@@ -7,10 +7,10 @@ import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
 import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
+import { problemsIn } from "@/entities/postForm";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { problemsIn } from "@/scenes/feedback/compose/formFields";
-import { useProblemText } from "@/scenes/feedback/compose/useProblemText";
+import { useProblemText } from "@/scenes/feedback/parts/useProblemText";
 
 export function CourseTitle({ course }) {
   const { t } = useWording();
@@ -31,7 +31,7 @@ export function CourseTitle({ course }) {
   return (
     <Stack gap={8}>
       <TextField
-        label={t("teaching.courseTitle")}
+        label={t("courses.name")}
         value={typed ?? course.title}
         limit={MAX_TITLE_CHARS}
         error={error}

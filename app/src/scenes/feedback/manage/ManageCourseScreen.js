@@ -2,17 +2,17 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { ColumnList } from "@/components/ColumnList";
 import { Loaded } from "@/components/Loaded";
+import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
-import { useFeedback, useWatching } from "@/hooks/useFeedback";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
-import { OfflineNotice } from "@/components/OfflineNotice";
+import { useFeedback } from "@/hooks/useFeedback";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
+import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/parts/PeopleSearch";
 import { AddTeacherSheet } from "./AddTeacherSheet";
 import { CourseTitle } from "./CourseTitle";
 import { JoinCode } from "./JoinCode";
 import { MemberRow } from "./MemberRow";
-import { PeopleSearch, usePeopleSearch } from "./PeopleSearch";
 
 // Joining changes no item, so nothing else would reload the list while a hall types in the code.
 const MEMBERS_EVERY_MS = 10_000;
@@ -32,7 +32,7 @@ function Management({ course }) {
       <JoinCode course={course} />
       <Text variant="section">{t("teaching.members.heading")}</Text>
       {members.data && (
-        <Text>{`${t("teaching.members.students", { count: count("student") })} · ${t("teaching.members.teachers", { count: count("teacher") })}`}</Text>
+        <Text>{`${t("courses.students", { count: count("student") })} · ${t("teaching.members.teachers", { count: count("teacher") })}`}</Text>
       )}
       <Button kind="outlined" icon="account-plus-outline" label={t("teaching.members.addTeacher")} onPress={() => setAdding(true)} />
       <PeopleSearch search={search} />
@@ -40,7 +40,7 @@ function Management({ course }) {
   );
 
   return (
-    <Screen title={t("teaching.manage")} scroll={false}>
+    <Screen title={t("courses.manage")} scroll={false}>
       <ColumnList
         header={header}
         data={search.found}
@@ -53,7 +53,4 @@ function Management({ course }) {
   );
 }
 
-export function ManageCourseScreen({ route }) {
-  useWatching(route.params.courseId);
-  return <CourseGate courseId={route.params.courseId}>{(course) => <Management course={course} />}</CourseGate>;
-}
+export const ManageCourseScreen = courseScreen(Management);

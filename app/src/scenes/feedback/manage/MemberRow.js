@@ -35,7 +35,7 @@ export const MemberRow = memo(function MemberRow({ courseId, member: { userId, n
           <Text variant="strong">{name}</Text>
           <Row wrap gap={6}>
             <Text variant="secondary">{username}</Text>
-            {role === "teacher" && <Tag tone="info" label={t("teaching.members.teacher")} />}
+            {role === "teacher" && <Tag tone="info" label={t("account.roles.teacher")} />}
             {isMe && <Tag label={t("teaching.members.you")} />}
             {removed && <Tag tone="warning" label={t("teaching.members.removed")} />}
           </Row>

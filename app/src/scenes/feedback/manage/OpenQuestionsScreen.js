@@ -1,24 +1,23 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button, IconButton } from "@/components/Button";
+import { Button } from "@/components/Button";
 import { ColumnList } from "@/components/ColumnList";
 import { EmptyState } from "@/components/EmptyState";
 import { Loaded } from "@/components/Loaded";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
-import { Fill, Row } from "@/components/Stack";
+import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { UndoBar } from "@/components/UndoBar";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
-import { useFeedback, useWatching } from "@/hooks/useFeedback";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
-import { NotLoaded } from "@/scenes/feedback/courses/NotLoaded";
-import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
+import { useFeedback } from "@/hooks/useFeedback";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
+import { OnceComplete } from "@/scenes/feedback/courses/NotLoaded";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
-import { headlineOf } from "@/scenes/feedback/items/itemWords";
+import { ReplyComposer } from "@/scenes/feedback/items/ReplyComposer";
 
 function Question({ question, onAnswer, onMarked }) {
   const { t } = useWording();
@@ -40,28 +39,10 @@ function Question({ question, onAnswer, onMarked }) {
   );
 }
 
-function Answer({ question, onClose }) {
-  const { t } = useWording();
-  return (
-    <>
-      <Row style={{ marginVertical: -8 }}>
-        <Fill>
-          <Text variant="label" numberOfLines={2}>
-            {headlineOf(question, t)}
-          </Text>
-        </Fill>
-        <IconButton icon="close" label={t("teaching.questions.stopAnswering")} onPress={onClose} />
-      </Row>
-      <CommentComposer autoFocus courseId={question.courseId} parent={question} onSent={onClose} />
-    </>
-  );
-}
-
 function OpenQuestions({ courseId }) {
   const { t } = useWording();
   const { feedback } = useServices();
   const questions = useFeedback("openQuestions", [courseId]);
-  const complete = useFeedback("thread", [courseId, { limit: 1 }]).data?.complete;
   const [answering, setAnswering] = useState(null);
   const [marked, setMarked] = useState(null);
   const [reopen] = useAction(() => feedback.setAnswered(courseId, marked.id, false).then(() => setMarked(null)), "errors");
@@ -73,20 +54,20 @@ function OpenQuestions({ courseId }) {
       {count > 0 && <Text color="onSurfaceVariant">{t("teaching.questions.count", { count })}</Text>}
     </>
   );
-  const none = () =>
-    !complete ? (
-      <NotLoaded />
-    ) : (
+  const none = () => (
+    <OnceComplete courseId={courseId}>
       <EmptyState icon="check-circle-outline" title={t("teaching.questions.none")} text={t("teaching.questions.noneText")} />
-    );
+    </OnceComplete>
+  );
+  const stopAnswering = () => setAnswering(null);
   const footer = answering ? (
-    <Answer question={answering} onClose={() => setAnswering(null)} />
+    <ReplyComposer parent={answering} onSent={stopAnswering} onClose={stopAnswering} />
   ) : (
     marked && <UndoBar text={t("teaching.questions.marked")} onUndo={reopen} />
   );
 
   return (
-    <Screen title={t("teaching.questions.title")} scroll={false} footer={footer}>
+    <Screen title={t("courses.questions")} scroll={false} footer={footer}>
       <ColumnList
         header={header}
         data={questions.data}
@@ -98,7 +79,4 @@ function OpenQuestions({ courseId }) {
   );
 }
 
-export function OpenQuestionsScreen({ route }) {
-  useWatching(route.params.courseId);
-  return <CourseGate courseId={route.params.courseId}>{() => <OpenQuestions {...route.params} />}</CourseGate>;
-}
+export const OpenQuestionsScreen = courseScreen(OpenQuestions);

@@ -4,8 +4,8 @@ import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
+import { placeName } from "@/scenes/feedback/parts/placeName";
 import { PassageLink } from "./PassageLink";
-import { placeName } from "./placeName";
 
 const tallyOf = (t, { questions, meToos }) =>
   [t("reader.stuck.questions", { count: questions }), meToos > 0 && t("reader.stuck.meToos", { count: meToos })].filter(Boolean).join(", ");

@@ -1,16 +1,15 @@
-import { View } from "react-native";
 import { MINUTE_MS } from "@els/core/samples/limits";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { CurveChart } from "@/components/charts/CurveChart";
-import { Icon } from "@/components/Icon";
 import { RowGroup } from "@/components/Rows";
-import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { elapsedTicks } from "@/entities/chartGeometry";
+import { Fact } from "@/scenes/feedback/parts/Fact";
+import { placeName } from "@/scenes/feedback/parts/placeName";
 import { Alignment } from "./Alignment";
 import { PassageLink } from "./PassageLink";
-import { placeName } from "./placeName";
 
 export function MyStress({ passages, line, stress, alignment, onJump, onAsk }) {
   const wording = useWording();
@@ -20,10 +19,7 @@ export function MyStress({ passages, line, stress, alignment, onJump, onAsk }) {
 
   return (
     <>
-      <Row style={{ alignItems: "flex-start" }}>
-        <Icon name="lock-outline" size={18} />
-        <Text variant="secondary">{t("reader.stress.private")}</Text>
-      </Row>
+      <Fact icon="lock-outline" text={t("reader.stress.private")} />
       <CurveChart title={t("reader.stress.chart")} measure="stress" curve={stress.curve} events={stress} x={{ from, to, ticks }} height={170} />
       <Text variant="secondary">{t("charts.disclaimer")}</Text>
       {stress.peakMarks.length === 0 ? (

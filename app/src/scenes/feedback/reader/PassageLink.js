@@ -1,7 +1,7 @@
 import { LinkRow } from "@/components/Rows";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
-import { sourceOf } from "./placeName";
+import { sourceOf } from "@/scenes/feedback/parts/placeName";
 
 /** A row that quotes the start of a passage and leads to it. */
 export function PassageLink({ passage, index, description, onPress, children }) {

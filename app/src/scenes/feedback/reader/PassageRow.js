@@ -9,8 +9,8 @@ import { Touchable } from "@/components/Touchable";
 import { useColors, useWording } from "@/context/AppearanceContext";
 import { spanOf } from "@/entities/lectureLine";
 import { Highlighted } from "@/scenes/feedback/items/Highlighted";
+import { placeName } from "@/scenes/feedback/parts/placeName";
 import { COLUMN, GUTTER } from "@/theme/sizes";
-import { placeName } from "./placeName";
 import { MARGIN_WIDTH, StressMargin } from "./StressMargin";
 
 function CommentsButton({ count, place, onPress }) {

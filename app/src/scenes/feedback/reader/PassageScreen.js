@@ -7,13 +7,13 @@ import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useColors, useWording } from "@/context/AppearanceContext";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Conversation } from "@/scenes/feedback/items/Conversation";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
 import { useShowSent } from "@/scenes/feedback/items/useShowSent";
+import { sourceOf } from "@/scenes/feedback/parts/placeName";
 import { GUTTER } from "@/theme/sizes";
-import { sourceOf } from "./placeName";
 import { isReadable, Unreadable } from "./Unreadable";
 import { useText } from "./useText";
 
@@ -70,7 +70,7 @@ function PassageView({ item, text, passageId, comments, canWrite, onReply }) {
   );
 }
 
-function LoadingPassage({ courseId, itemId, passageId, canWrite }) {
+function LoadingPassage({ courseId, itemId, passageId, course }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const queries = useText(courseId, itemId);
@@ -83,13 +83,11 @@ function LoadingPassage({ courseId, itemId, passageId, canWrite }) {
       text={text.data}
       passageId={passageId}
       comments={comments.data.filter(({ passage }) => passage.id === passageId)}
-      canWrite={canWrite}
+      canWrite={course.member}
       onReply={({ id }) => navigation.push("Item", { courseId, itemId: id })}
     />
   );
 }
 
 /** One passage with its comments. Params: `{ courseId, itemId, passageId }`. It isn't told how the user came here. */
-export function PassageScreen({ route: { params } }) {
-  return <CourseGate courseId={params.courseId}>{({ member }) => <LoadingPassage canWrite={member} {...params} />}</CourseGate>;
-}
+export const PassageScreen = courseScreen(LoadingPassage);

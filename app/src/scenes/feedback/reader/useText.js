@@ -1,11 +1,10 @@
-import { useFeedback, useWatching } from "@/hooks/useFeedback";
+import { useFeedback } from "@/hooks/useFeedback";
 
 // A screen behind another stops listening, and must still have its text when it comes back.
 const KEPT = { keepPrevious: true };
 
-/** The queries of a transcript or submission, kept fresh while the screen is in front. */
+/** The queries of a transcript or submission. */
 export function useText(courseId, itemId) {
-  useWatching(courseId);
   return {
     item: useFeedback("item", [courseId, itemId], KEPT),
     text: useFeedback("passages", [courseId, itemId], KEPT),

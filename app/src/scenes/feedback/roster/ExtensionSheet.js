@@ -7,9 +7,9 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { aWeekAfter } from "@/scenes/feedback/compose/formFields";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
-import { useSheetAction } from "@/scenes/feedback/manage/useSheetAction";
+import { aWeekAfter } from "@/entities/postForm";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
+import { useSheetAction } from "@/scenes/feedback/parts/useSheetAction";
 
 /** The end of the extension granted to one student, or with a null id to all. */
 export const extensionOf = (assignment, studentId) => assignment.extensions.find((extension) => extension.studentId === studentId)?.dueAt;

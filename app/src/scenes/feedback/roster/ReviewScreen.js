@@ -12,8 +12,8 @@ import { Screen } from "@/components/Screen";
 import { Fill, Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
-import { useFeedback, useWatching } from "@/hooks/useFeedback";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
+import { useFeedback } from "@/hooks/useFeedback";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Replies } from "@/scenes/feedback/items/Conversation";
 import { FullItem } from "@/scenes/feedback/items/FullItem";
@@ -120,7 +120,4 @@ function Queue({ courseId, itemId, studentId, queue }) {
   return <Review key={index} {...{ courseId, itemId, roster, row, frame, repliedTo, isLast, onReplied }} />;
 }
 
-export function ReviewScreen({ route }) {
-  useWatching(route.params.courseId);
-  return <CourseGate courseId={route.params.courseId}>{() => <Queue {...route.params} />}</CourseGate>;
-}
+export const ReviewScreen = courseScreen(Queue);

@@ -5,7 +5,7 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useWording } from "@/context/AppearanceContext";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 import { GUTTER, RADIUS } from "@/theme/sizes";
 
 const STATES = {
@@ -22,7 +22,7 @@ export function StateTags({ row }) {
       <Tag {...STATES[row.state]} label={t(`teaching.states.${row.state}`)} />
       {row.unanswered && <Tag tone="info" label={t("teaching.states.unanswered")} />}
       {row.versions > 1 && <Tag label={t("teaching.versions", { count: row.versions })} />}
-      {row.extended && <Tag tone="accent" label={t("teaching.extension.until", { when: moment(row.dueAt) })} />}
+      {row.extended && <Tag tone="accent" label={t("feedback.tags.extended", { when: moment(row.dueAt) })} />}
       {!row.member && <Tag label={t("teaching.states.left")} />}
     </Row>
   );

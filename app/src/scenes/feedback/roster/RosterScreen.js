@@ -13,11 +13,11 @@ import { OptionChips } from "@/components/Options";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
-import { useFeedback, useWatching } from "@/hooks/useFeedback";
-import { CourseGate } from "@/scenes/feedback/courses/CourseGate";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
-import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/manage/PeopleSearch";
-import { ExtensionSheet, extensionOf } from "./ExtensionSheet";
+import { useFeedback } from "@/hooks/useFeedback";
+import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
+import { PeopleSearch, usePeopleSearch } from "@/scenes/feedback/parts/PeopleSearch";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
+import { extensionOf, ExtensionSheet } from "./ExtensionSheet";
 import { RosterRow } from "./RosterRow";
 import { useRosterExport } from "./useRosterExport";
 
@@ -30,7 +30,7 @@ function Deadline({ assignment, onExtend }) {
   return (
     <Card gap={4}>
       <Text variant="cardTitle">{assignment.title}</Text>
-      <Text variant="secondary">{assignment.dueAt ? t("teaching.due", { when: moment(assignment.dueAt) }) : t("teaching.noDeadline")}</Text>
+      <Text variant="secondary">{assignment.dueAt ? t("feedback.tags.due", { when: moment(assignment.dueAt) }) : t("teaching.noDeadline")}</Text>
       {extended && <Text variant="label">{t("teaching.extension.forAllUntil", { when: moment(extended) })}</Text>}
       {assignment.dueAt && (
         <Button
@@ -67,7 +67,7 @@ function Roster({ courseId, itemId }) {
       {outdated && <Notice tone="warning" icon="cloud-off-outline" text={t("teaching.outdated", { when: moment(fetchedAt) })} />}
       {!outdated && <OfflineNotice text={t("teaching.needsServer")} />}
       {assignment && <Deadline assignment={assignment} onExtend={() => setExtending(EVERYONE)} />}
-      {counts?.all > 0 && <OptionChips label={t("teaching.show")} options={filters} value={filter} onChange={setFilter} />}
+      {counts?.all > 0 && <OptionChips label={t("courses.thread.filter")} options={filters} value={filter} onChange={setFilter} />}
       {counts?.all > 0 && <PeopleSearch search={search} />}
     </>
   );
@@ -100,7 +100,4 @@ function Roster({ courseId, itemId }) {
   );
 }
 
-export function RosterScreen({ route }) {
-  useWatching(route.params.courseId);
-  return <CourseGate courseId={route.params.courseId}>{() => <Roster {...route.params} />}</CourseGate>;
-}
+export const RosterScreen = courseScreen(Roster);

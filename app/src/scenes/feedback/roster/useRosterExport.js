@@ -4,7 +4,7 @@ import { usePrompts } from "@/context/PromptContext";
 import { dateOf } from "@/entities/calendar";
 import { useAction } from "@/hooks/useAction";
 import { clearFiles, createFile, shareFile } from "@/platform/files";
-import { useMoment } from "@/scenes/feedback/items/useMoment";
+import { useMoment } from "@/scenes/feedback/parts/useMoment";
 
 function fileNameOf(title, fetchedAt) {
   const words = title.slice(0, 60).match(/[\p{L}\p{N}]+/gu) ?? [];

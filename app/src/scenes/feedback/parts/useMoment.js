@@ -1,10 +1,11 @@
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { momentOf } from "./itemWords";
+
+const yearOf = (when) => new Date(when).getFullYear();
 
 /** Returns a function that writes a date and time, with the year unless it is this one. */
 export function useMoment() {
   const { format } = useWording();
   const { clock } = useServices();
-  return (when) => momentOf(when, format, clock.now());
+  return (when) => (yearOf(when) === yearOf(clock.now()) ? format.dateTime(when) : `${format.date(when)}, ${format.time(when)}`);
 }

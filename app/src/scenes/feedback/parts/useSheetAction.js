@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useWording } from "@/context/AppearanceContext";
 import { usePrompts } from "@/context/PromptContext";
-import { useAction } from "@/hooks/useAction";
+import { failureText, useAction } from "@/hooks/useAction";
 
-/** Closes the sheet and shows the text that `act` resolves to. A `failure` belongs inside the sheet, which would cover a passing message. */
+/** Closes the sheet and shows the text that `act` resolves to, if any. A `failure` belongs inside the sheet, which would cover a passing message. */
 export function useSheetAction(onClose, act) {
   const { t } = useWording();
   const { notify } = usePrompts();
@@ -11,10 +11,11 @@ export function useSheetAction(onClose, act) {
   const [run, busy] = useAction(async (...args) => {
     setFailure(null);
     try {
-      notify(await act(...args));
+      const message = await act(...args);
+      if (message) notify(message);
       onClose();
     } catch (error) {
-      setFailure(t(`errors.${error.code}`, { defaultValue: t("common.actionFailed") }));
+      setFailure(failureText(t, error, "errors"));
     }
   });
   return { run, busy, failure };

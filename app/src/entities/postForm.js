@@ -1,6 +1,6 @@
 import { hasText, itemContent } from "@els/core/feedback/requests";
 import dayjs from "dayjs";
-import { dateOf } from "@/entities/calendar";
+import { dateOf } from "./calendar";
 
 const iso = (ms) => new Date(ms).toISOString();
 const atTime = (day, hour, minute) => dayjs(day).hour(hour).minute(minute).startOf("minute").valueOf();

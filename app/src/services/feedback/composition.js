@@ -1,5 +1,5 @@
+import { initialFields } from "@/entities/postForm";
 import { createStore } from "@/services/store";
-import { initialFields } from "./formFields";
 
 const UNDO_STEPS = 100;
 

@@ -1,4 +1,4 @@
-import { contentOf, initialFields, movedLecture, problemOfPassages, problemsOfFields } from "./formFields";
+import { contentOf, initialFields, movedLecture, problemOfPassages, problemsOfFields } from "./postForm";
 
 const NOW = Date.parse("2026-10-20T09:00:00+02:00");
 const fresh = initialFields(null, NOW);
