@@ -1,5 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
+import { useWording } from "@/context/AppearanceContext";
+import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
 import { COURSES, DRAFTS, ITEMS } from "@/entities/feedbackTopics";
 import { useStore } from "./useStore";
@@ -37,10 +39,28 @@ export function useFeedback(name, args = [], { keepPrevious = false, ...options 
   return query;
 }
 
+/** The refusal may come long after the tap, when its comment is gone, so whichever feedback screen is in front reports it. */
+function useMeTooRefusals() {
+  const { feedback } = useServices();
+  const { t } = useWording();
+  const { notify } = usePrompts();
+  useFocusEffect(
+    useCallback(() => {
+      function report() {
+        const code = feedback.takeMeTooRefusal();
+        if (code) notify(t("errors.meTooRefused", { reason: t(`errors.${code}`, { defaultValue: t("errors.refused") }) }));
+      }
+      report();
+      return feedback.status.subscribe(report);
+    }, [feedback, notify, t]),
+  );
+}
+
 /** Polls a course, or without an id the course list, while the screen is in front. */
 export function useWatching(courseId) {
   const { feedback } = useServices();
   const user = useUser();
+  useMeTooRefusals();
   useFocusEffect(
     useCallback(() => {
       if (user) return courseId ? feedback.watchCourse(courseId) : feedback.watchCourses();

@@ -14,6 +14,7 @@ import * as reads from "./reads";
 import { search, trimQuery } from "./search";
 import { startSession } from "./session";
 
+const NO_NEWS = { listed: false, meTooRefusal: null };
 const NO_THREAD = { items: [], hasOlder: false, loaded: true, complete: true };
 const NO_HITS = { hits: [], hasMore: false, everywhere: false };
 
@@ -32,14 +33,15 @@ const NO_HITS = { hits: [], hasMore: false, everywhere: false };
  * listed only because it holds unsent work or drafts.
  */
 export function createFeedback({ db, clock, backend, account, network, foreground, forgetOnSignOut = false }) {
-  const status = createStore({ listed: false });
+  const status = createStore(NO_NEWS);
+  const reports = { onListed: () => status.set({ listed: true }), onMeTooRefused: (code) => status.set({ meTooRefusal: code }) };
   let session = null;
 
   function followAccount({ user }) {
     if (session && session.user === user) return;
     session?.end();
-    status.set({ listed: false });
-    session = user && startSession({ db, clock, backend, network, foreground, user, onListed: () => status.set({ listed: true }) });
+    status.set(NO_NEWS);
+    session = user && startSession({ db, clock, backend, network, foreground, user, ...reports });
     if (session) session.fetched = createFetchedReads(session);
     db.write(FEEDBACK_TOPICS, async (tx) => {
       if (!user && forgetOnSignOut) for (const course of await listEveryonesCourses(tx)) await forgetCourse(tx, course);
@@ -89,8 +91,16 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
   const searchHere = reading(search, NO_HITS);
 
   return {
-    /** A store of `{ listed }`: whether the server has listed the courses since this sign-in or launch. */
+    /**
+     * A store of `listed`, whether the server has listed the courses since this sign-in or launch, and `meTooRefusal`, the code with
+     * which it refused a "me too", until that is taken.
+     */
     status: { get: status.get, subscribe: status.subscribe },
+    takeMeTooRefusal() {
+      const { meTooRefusal } = status.get();
+      status.set({ meTooRefusal: null });
+      return meTooRefusal;
+    },
 
     /** Keep the course list, or one course, fresh until the function that they return is called. */
     watchCourses: () => session?.courseList.watch() ?? (() => {}),

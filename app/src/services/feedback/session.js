@@ -7,7 +7,7 @@ import { createRoutine } from "./routine";
 const THREAD_POLL_MS = 3000;
 
 /** All that runs in the background for one signed-in account, until `end()`. */
-export function startSession({ db, clock, backend, network, foreground, user, onListed }) {
+export function startSession({ db, clock, backend, network, foreground, user, onListed, onMeTooRefused }) {
   const ending = new AbortController();
   const session = {
     db,
@@ -19,15 +19,17 @@ export function startSession({ db, clock, backend, network, foreground, user, on
     call: (route, options) => backend.call(user.id, route, { ...options, signal: ending.signal }),
   };
   const mirrors = new Map();
-  const sender = createSender(session, (entries) => {
-    new Set(entries.map((entry) => entry.courseId)).forEach((courseId) => mirrorOf(courseId).wake());
-    // Assignments and submissions change what is due next.
-    if (entries.some(({ action, fields }) => action !== "meToo" && fields.kind !== "comment")) courseList.wake();
-  });
+  const sender = createSender(session, onAnswered, onMeTooRefused);
   const courseList = createCourseList(session, (changedIds) => {
     onListed();
     changedIds.forEach((courseId) => mirrorOf(courseId).wake());
   });
+
+  function onAnswered(entries) {
+    new Set(entries.map((entry) => entry.courseId)).forEach((courseId) => mirrorOf(courseId).wake());
+    // Assignments and submissions change what is due next.
+    if (entries.some(({ action, fields }) => action !== "meToo" && fields.kind !== "comment")) courseList.wake();
+  }
 
   function mirrorOf(courseId) {
     if (!mirrors.has(courseId))

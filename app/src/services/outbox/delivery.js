@@ -46,20 +46,23 @@ async function recordRefusal(tx, claimed, code) {
 export const dropIfMoot = ({ db }, { course, itemId }) =>
   db.write([], async (tx) => dropEntries(tx, overtakenByDeletion(await entriesOfItem(tx, course, itemId))));
 
-/** Sends a claimed entry and records the receipt or refusal. Rejects when the entry is still pending. */
+/** Sends a claimed entry and records the receipt or refusal. Resolves to the refusal's code or null, and rejects while the entry is pending. */
 export async function deliver(session, entry) {
   const { courseId, itemId } = entry;
   let record;
+  let refusal = null;
   try {
     const receipt = await session.call(ROUTES[entry.action], { params: { courseId, itemId }, body: bodyOf(entry, session.clock.now()) });
     if (receipt.id !== itemId) throw new BackendError("unreachable");
     record = (tx) => recordReceipt(tx, session, entry, receipt);
   } catch (error) {
     if (!error.refused) throw error;
-    record = (tx) => recordRefusal(tx, entry, error.code);
+    refusal = error.code;
+    record = (tx) => recordRefusal(tx, entry, refusal);
   }
   await session.db.write([ITEMS], async (tx) => {
     await record(tx);
     await releaseHeldItems(tx, entry.course);
   });
+  return refusal;
 }

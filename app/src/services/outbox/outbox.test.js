@@ -202,7 +202,7 @@ test("removal from a course leaves only the student's unsent work, which goes ou
   expect(await student.feedback.unsent(courseId)).toEqual([]);
 });
 
-test("a me-too shows at once, counts once, and is dropped when its comment has gone", async () => {
+test("a me-too shows at once, counts once, and is dropped with a message when its comment has gone", async () => {
   const [kept, deleted] = [await course.publish(classmate, comment("Why?")), await course.publish(classmate, comment("Oops"))];
   student.setOnline(false);
   for (const on of [true, false, true]) await student.feedback.setMeToo(courseId, kept, on);
@@ -216,13 +216,28 @@ test("a me-too shows at once, counts once, and is dropped when its comment has g
   await student.sync();
   expect(await course.shownOn(student)).toMatchObject([{ id: kept, meToo: true, meTooCount: 1 }]);
   expect(await student.db.all("SELECT * FROM outbox")).toEqual([]);
+  expect([student.feedback.takeMeTooRefusal(), student.feedback.takeMeTooRefusal()]).toEqual(["item_not_found", null]);
 });
 
-test("work from before the deletion of all data is dropped", async () => {
-  student.line.disturb(CREATE, refusing(410, "data_deleted"), 1);
-  await student.feedback.post(courseId, comment("Old"));
+test("nothing that waited on this phone comes back after all data was deleted from another", async () => {
+  const question = await course.publish(classmate, comment("Why?"));
+  const answer = await course.publish(student, comment("Because", { parentId: question }));
+  const parentId = await assign();
+  student.setOnline(false);
+  await student.feedback.setMeToo(courseId, question, true);
+  await student.feedback.edit(courseId, answer, { body: "Edited" });
+  await student.feedback.post(courseId, comment("Reply", { parentId: await student.feedback.post(courseId, comment("Old")) }));
+  await student.feedback.post(courseId, { kind: "submission", parentId, body: "Old work" });
+
+  await server.setClock(NOW + HOUR);
+  student.clock.jump(HOUR);
+  await fetch(`${server.url}/me/data`, { method: "DELETE", headers: { authorization: `Bearer ${student.user.accessToken}` } });
+  student.setOnline(true);
   await student.sync();
-  expect(await course.shownOn(student)).toEqual([]);
+  for (const items of [await course.onServer(), await course.shownOn(student)])
+    expect(items).toMatchObject([{ id: question, meTooCount: 0 }, { id: parentId }]);
+  expect(await student.db.all("SELECT * FROM outbox")).toEqual([]);
+  expect(student.feedback.takeMeTooRefusal()).toBeNull();
 });
 
 test("A's queue and drafts are neither seen nor sent by B, and go out when A returns", async () => {

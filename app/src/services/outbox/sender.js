@@ -3,8 +3,11 @@ import { claimNext, deliver, dropIfMoot } from "./delivery";
 
 const STRIKES = 3;
 
-/** Empties one account's outbox, one entry at a time. `onAnswered(entries)` follows each run that got a receipt or a refusal. */
-export function createSender(session, onAnswered) {
+/**
+ * Empties one account's outbox, one entry at a time. `onAnswered(entries)` follows each run that got a receipt or a refusal.
+ * A refused "me too" leaves no failed item behind, so `onMeTooRefused(code)` reports it.
+ */
+export function createSender(session, onAnswered, onMeTooRefused) {
   const strikes = new Map();
 
   // An entry that crashes the server, or is too long for the line, stays pending. But it must not hold up a submission behind it.
@@ -20,8 +23,10 @@ export function createSender(session, onAnswered) {
     let setback = null;
     for (let entry; session.isOnline() && (entry = await claimNext(session, stuck));) {
       try {
-        await deliver(session, entry);
+        const refusal = await deliver(session, entry);
         answered.push(entry);
+        // After a deletion, its going is what the user asked for.
+        if (entry.action === "meToo" && refusal && refusal !== "data_deleted") onMeTooRefused(refusal);
       } catch (error) {
         if (!(await isStuck(entry, error))) throw error;
         await dropIfMoot(session, entry);
