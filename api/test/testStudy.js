@@ -53,12 +53,10 @@ function participantOf(api, user, { id, pseudonym }) {
   };
 }
 
+export const enrolIn = async (api, code, user) => participantOf(api, user, (await api.data(user, "joinStudy", { body: { code } })).participant);
+
 /** A new study. `enrol(user?)` has that user, or a new one, join it. */
 export async function createTestStudy(api) {
   const study = await createStudy(api.db, { title: "Test study", now: api.clock.now() });
-  async function enrol(given) {
-    const user = given ?? (await api.createUser());
-    return participantOf(api, user, (await api.data(user, "joinStudy", { body: { code: study.code } })).participant);
-  }
-  return { ...study, enrol };
+  return { ...study, enrol: async (user) => enrolIn(api, study.code, user ?? (await api.createUser())) };
 }

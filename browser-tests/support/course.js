@@ -6,8 +6,8 @@ import { signIn } from "./signIn.js";
 export const DEMO_COURSE = "Introduction to Statistics (demo)";
 export const TEST_COURSE = "Test course";
 
-/** On a demo server: the API tests' course and its shorthands, taught by Demo Teacher. Demo Student 1 to 8 can sign in. */
-export function createCourseOn(server, studentNames = ["Demo Student 1", "Demo Student 2"]) {
+/** A running demo server, in the shape that the API tests' helpers take. Demo Teacher and Demo Student 1 to 8 can sign in. */
+export function apiOn(server) {
   async function data(user, name, { params, query, body } = {}) {
     const response = await fetch(server.url + pathOf(routes[name], { params, query }), {
       method: routes[name].method,
@@ -22,8 +22,11 @@ export function createCourseOn(server, studentNames = ["Demo Student 1", "Demo S
     const name = role === "teacher" ? "Demo Teacher" : asked;
     return server.createUser({ role, name, username: name.toLowerCase().replaceAll(" ", "-") });
   }
-  return createTestCourse({ data, createUser }, studentNames);
+  return { data, createUser };
 }
+
+/** The API tests' course and its shorthands, taught by Demo Teacher. */
+export const createCourseOn = (server, studentNames = ["Demo Student 1", "Demo Student 2"]) => createTestCourse(apiOn(server), studentNames);
 
 /** Opens the app, signs in by a demo button and opens a course's thread. */
 export async function enterCourse(openApp, who, title, options) {
