@@ -10,7 +10,10 @@ import { mountRoutes } from "./middlewares/mountRoutes.js";
 import { requestLog } from "./middlewares/requestLog.js";
 import { noStore, securityHeaders } from "./middlewares/securityHeaders.js";
 
-/** Builds the HTTP app from `{ db, clock, config, log, passwords }`. It keeps no account or course state, so several can share a database. */
+/**
+ * Builds the HTTP app from `{ db, runPrepared, clock, config, log, passwords, uploads }`. It keeps no account or course state, so
+ * several can share a database.
+ */
 export function createApp(context) {
   const { db, config, log } = context;
   const app = express();

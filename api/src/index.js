@@ -4,8 +4,9 @@ import { originsOf } from "./config.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { seedDemo } from "./demo/seed.js";
 import { startHousekeeping } from "./housekeeping.js";
-import { drain, listen } from "./httpServer.js";
+import { drain, listenForExpress } from "./httpServer.js";
 import { createLog } from "./log.js";
+import { createUploadQueue } from "./middlewares/uploadQueue.js";
 import { openChannel } from "./operator/channel.js";
 import { runCommand } from "./operator/commands.js";
 import { createPasswords } from "./services/accounts/passwords.js";
@@ -19,17 +20,19 @@ export async function startServer(settings, { clock = systemClock, log = createL
 
   try {
     const database = await openDatabase(settings, log);
-    const { db } = database;
+    const { db, runPrepared } = database;
     closers.push(database.close, startHousekeeping({ database, clock, log }));
     if (settings.demo) await seedDemo(db, clock.now());
 
     const passwords = createPasswords(settings);
     closers.push(passwords.close);
 
-    const server = await listen(settings);
+    const { server, serve } = await listenForExpress(settings);
     closers.push(() => drain(server));
     const config = { ...settings, port: server.address().port };
-    server.on("request", createApp({ db, clock, config, log, passwords }));
+    const uploads = createUploadQueue();
+    server.on("connection", uploads.giveWay);
+    serve(createApp({ db, runPrepared, clock, config, log, passwords, uploads }));
 
     if (!config.databaseUrl) closers.push(await openChannel(config.dataDir, (order) => runCommand(order, { database, clock, config })));
     return { db, config, url: originsOf(config)[0], close };

@@ -1,6 +1,5 @@
 import { ApiError } from "@els/core/api/errors";
 import { MINUTE } from "../clock.js";
-import { createUploadQueue } from "../middlewares/uploadQueue.js";
 import { limitGuesses } from "../services/accounts/guessLimit.js";
 import { countFeedback, eraseFeedback } from "../services/feedback/erasure.js";
 import { recommend } from "../services/recommendations/recommend.js";
@@ -10,15 +9,7 @@ import { storeMoodEntries, storeSessions } from "../services/study/records.js";
 import { storeSamples } from "../services/study/samples.js";
 import { findStudyByCode } from "../services/study/studies.js";
 
-const queues = new WeakMap();
-
-/** All uploads to one server share a queue. */
-function queueOf(context) {
-  if (!queues.has(context)) queues.set(context, createUploadQueue());
-  return queues.get(context);
-}
-
-const queued = (handle) => ({ before: queueOf, handle });
+const queued = (handle) => ({ before: ({ uploads }) => uploads.admit, handle });
 
 async function joinStudy({ db, user, body, now }) {
   const limits = [{ key: ["study", user.id], burst: 10, refillMs: MINUTE }];
@@ -40,7 +31,7 @@ export const studyControllers = {
   getParticipation: ({ db, user, now }) => describeParticipation(db, user.id, now),
   joinStudy,
   uploadSessions: queued(storeSessions),
-  uploadSamples: queued(({ db, user, body }) => storeSamples(db, user.id, body)),
+  uploadSamples: queued(storeSamples),
   uploadMoodEntries: queued(storeMoodEntries),
   listRecommendations: async ({ db, user, query, now }) => ({
     recommendations: await recommend(db, { userId: user.id, language: query.language, now }),

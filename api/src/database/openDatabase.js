@@ -22,7 +22,12 @@ async function claim(tx, demo, eitherKind) {
   );
 }
 
-/** Opens and migrates the database. `db` is the Prisma client. With `eitherKind`, it may be a demo's or a real server's. */
+/**
+ * Opens and migrates the database. With `eitherKind`, it may be a demo's or a real server's.
+ *
+ * `db` is the Prisma client. `runPrepared({ name, text }, values)` goes straight to the driver, outside any transaction, and resolves to
+ * the rows. It is for the statements that a hall runs thousands of times, where Prisma and planning cost more than the work.
+ */
 export async function openDatabase(config, log, { eitherKind } = {}) {
   const engine = await openEngine(config, log);
   try {
@@ -35,5 +40,5 @@ export async function openDatabase(config, log, { eitherKind } = {}) {
     throw error;
   }
   const db = new PrismaClient({ adapter: engine.adapter, transactionOptions: TRANSACTION_LIMITS });
-  return { db, tidy: engine.tidy, copyTo: engine.copyTo, close: () => db.$disconnect().finally(engine.close) };
+  return { db, runPrepared: engine.runPrepared, tidy: engine.tidy, copyTo: engine.copyTo, close: () => db.$disconnect().finally(engine.close) };
 }

@@ -7,6 +7,8 @@ export function openPostgres(url, log) {
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 30_000,
+    // A new connection is slow until it has read the catalogue and planned its statements.
+    idleTimeoutMillis: 300_000,
     keepAlive: true,
     // Prisma sends and reads times without a zone.
     onConnect: (client) => client.query("SET TIME ZONE 'UTC'"),
@@ -27,5 +29,7 @@ export function openPostgres(url, log) {
     }
   }
 
-  return { adapter: new PrismaPg(pool), transaction, tidy: async () => {}, close: () => pool.end() };
+  const runPrepared = async (statement, values) => (await pool.query({ ...statement, values })).rows;
+
+  return { adapter: new PrismaPg(pool), runPrepared, transaction, tidy: async () => {}, close: () => pool.end() };
 }

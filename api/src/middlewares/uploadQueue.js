@@ -18,13 +18,17 @@ const LIMITS = {
 const busy = () =>
   Object.assign(new ApiError("rate_limited", "Too many uploads at once. Try again shortly."), { retryAfterSeconds: randomInt(5, 31) });
 
-/** Middleware that lets a few uploads at a time on to the body parser, in order of arrival. The others' bodies stay unread meanwhile. */
+/**
+ * `admit` is middleware that lets a few uploads at a time on to the body parser, in order of arrival. The others' bodies stay unread
+ * meanwhile. Call `giveWay` for each new connection.
+ */
 export function createUploadQueue(overrides) {
   const limits = { ...LIMITS, ...overrides };
   const waiting = new Set();
   const placed = new Set();
   const admittedOf = new Map();
   let admitted = 0;
+  let newConnections = 0;
 
   function count(userId, step) {
     admitted += step;
@@ -35,14 +39,23 @@ export function createUploadQueue(overrides) {
 
   function fillPlaces() {
     for (const start of waiting) {
-      if (placed.size >= limits.places) return;
+      if (newConnections > 0 || placed.size >= limits.places) return;
       waiting.delete(start);
       placed.add(start);
       start();
     }
   }
 
-  return (req, res, next) => {
+  /**
+   * Node accepts one connection in each turn of its loop. With uploads in every turn, whoever connects behind a hall would wait for
+   * hundreds of them. So none starts until a turn has passed without a new connection.
+   */
+  function giveWay() {
+    newConnections++;
+    setImmediate(() => setImmediate(() => (newConnections--, fillPlaces())));
+  }
+
+  function admit(req, res, next) {
     // The caller may have left while its token was checked, and "close" would then never come.
     if (res.closed) return;
     if (admitted >= limits.admitted || admittedOf.get(req.user.id) >= limits.admittedPerUser) throw busy();
@@ -69,5 +82,7 @@ export function createUploadQueue(overrides) {
     });
     waiting.add(start);
     fillPlaces();
-  };
+  }
+
+  return { admit, giveWay };
 }

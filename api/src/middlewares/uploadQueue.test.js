@@ -10,7 +10,7 @@ function arrive(queue, id, { stalled = false } = {}) {
   const upload = { state: "waiting", finish: () => res.emit("close") };
   const next = (error) => (upload.state = error ? `${error.status}, retry ${error.retryAfterSeconds > 0}` : "running");
   try {
-    queue({ user: { id }, readableEnded: !stalled, destroy: () => (upload.state = "cut") }, res, next);
+    queue.admit({ user: { id }, readableEnded: !stalled, destroy: () => (upload.state = "cut") }, res, next);
   } catch (error) {
     next(error);
   }
@@ -36,4 +36,13 @@ test("a stalled upload soon gives up its place, and is cut after a minute", () =
   expect(statesOf(uploads)).toEqual(["running", "running"]);
   jest.advanceTimersByTime(60_000);
   expect(statesOf(uploads)).toEqual(["cut", "running"]);
+});
+
+test("no upload starts while connections are coming in", () => {
+  const queue = createUploadQueue();
+  queue.giveWay();
+  const upload = arrive(queue, "a");
+  expect(upload.state).toBe("waiting");
+  jest.advanceTimersByTime(5);
+  expect(upload.state).toBe("running");
 });

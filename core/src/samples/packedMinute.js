@@ -52,14 +52,11 @@ export function packMinute({ offsets, edas, levels }, rateHz) {
   return bytes.slice(0, length);
 }
 
-/** Checks everything as it goes, so it is also the server's validation. Throws InvalidMinuteError. */
-export function unpackMinute(bytes, rateHz) {
+/** Fills the columns from their start, and returns the number of samples. It checks everything, so it is also the server's validation. */
+function unpackInto({ offsets, edas, levels }, bytes, rateHz) {
   const width = slotWidth(rateHz);
   const { length } = bytes;
   if (length === 0) throw new InvalidMinuteError("A minute holds no sample.");
-  const offsets = [];
-  const edas = [];
-  const levels = [];
   // Local copies, and no call per number: without a JIT, either would double the time.
   const minEda = MIN_EDA;
   const maxEda = MAX_EDA;
@@ -97,7 +94,29 @@ export function unpackMinute(bytes, rateHz) {
     offset += width;
   }
   if (flagged) throw new InvalidMinuteError(`Sample ${count + 1} is cut off or too long.`);
-  return { offsets, edas, levels };
+  return count;
+}
+
+/** Throws InvalidMinuteError. */
+export function unpackMinute(bytes, rateHz) {
+  const minute = emptyMinute();
+  unpackInto(minute, bytes, rateHz);
+  return minute;
+}
+
+const scratch = emptyMinute();
+
+/** Checks a packed minute like `unpackMinute`, but allocates no columns. The sums are of the stored units. */
+export function totalsOfPacked(bytes, rateHz) {
+  const count = unpackInto(scratch, bytes, rateHz);
+  const { edas, levels } = scratch;
+  let edaSum = 0;
+  let stressSum = 0;
+  for (let index = 0; index < count; index++) {
+    edaSum += edas[index];
+    stressSum += levels[index];
+  }
+  return { count, edaSum, stressSum };
 }
 
 /** Joins two unpacked parts of a minute. Where both have a slot, `first` wins. */

@@ -2,7 +2,15 @@ import { expect, test } from "@jest/globals";
 import fc from "fast-check";
 import { SAMPLING_RATES } from "./limits.js";
 import { summariseMinute } from "./minuteSummary.js";
-import { InvalidMinuteError, MAX_PACKED_MINUTE_BYTES, mergeMinutes, packMinute, samplesOfMinute, unpackMinute } from "./packedMinute.js";
+import {
+  InvalidMinuteError,
+  MAX_PACKED_MINUTE_BYTES,
+  mergeMinutes,
+  packMinute,
+  samplesOfMinute,
+  totalsOfPacked,
+  unpackMinute,
+} from "./packedMinute.js";
 
 const SEEDED = { seed: 1, numRuns: 200 };
 const columnsOf = (rows) => ({ offsets: rows.map((row) => row[0]), edas: rows.map((row) => row[1]), levels: rows.map((row) => row[2]) });
@@ -20,6 +28,17 @@ test.each(SAMPLING_RATES)("a minute at %d Hz comes back as it was packed", (rate
   fc.assert(
     fc.property(rowsAt(rateHz), (rows) => {
       expect(unpackMinute(packMinute(columnsOf(rows), rateHz), rateHz)).toEqual(columnsOf(rows));
+    }),
+    SEEDED,
+  );
+});
+
+test("a minute's totals owe nothing to the minute that was read before", () => {
+  const sumOf = (values) => values.reduce((sum, value) => sum + value);
+  fc.assert(
+    fc.property(rowsAt(10), (rows) => {
+      const minute = columnsOf(rows);
+      expect(totalsOfPacked(packMinute(minute, 10), 10)).toEqual({ count: rows.length, edaSum: sumOf(minute.edas), stressSum: sumOf(minute.levels) });
     }),
     SEEDED,
   );

@@ -50,13 +50,18 @@ export async function endSignIn(db, token) {
   if (pair) await db.signIn.deleteMany({ where: { id: pair.signInId } });
 }
 
-export async function findUserByAccessToken(db, { accessToken, now }) {
-  // Every request starts here, so it is one query where Prisma's relations would make three.
-  const [found] = await db.$queryRaw`
-    SELECT u."id", u."username", u."name", u."role", t."accessExpiresAt"
-    FROM "TokenPair" t JOIN "SignIn" s ON s."id" = t."signInId" JOIN "User" u ON u."id" = s."userId"
-    WHERE t."accessHash" = ${hashOf(accessToken)}`;
-  if (!found) return null;
-  const { accessExpiresAt, ...user } = found;
-  return accessExpiresAt > now ? user : null;
+const ACCESS_TOKENS = {
+  name: "access-tokens",
+  text: `
+    SELECT t."accessHash", t."accessExpiresAt", u.id, u.username, u.name, u.role FROM unnest($1::text[]) AS wanted(hash),
+      LATERAL (SELECT * FROM "TokenPair" WHERE "accessHash" = wanted.hash LIMIT 1) t,
+      LATERAL (SELECT u.* FROM "SignIn" s JOIN "User" u ON u.id = s."userId" WHERE s.id = t."signInId" LIMIT 1) u`,
+};
+
+/** The user of each access token, or null where it is unknown or has expired. */
+export async function findUsersByAccessTokens(runPrepared, { accessTokens, now }) {
+  const hashes = accessTokens.map(hashOf);
+  const rows = await runPrepared(ACCESS_TOKENS, [hashes]);
+  const users = new Map(rows.map(({ accessHash, accessExpiresAt, ...user }) => [accessHash, accessExpiresAt > now ? user : null]));
+  return hashes.map((hash) => users.get(hash) ?? null);
 }

@@ -1,46 +1,50 @@
 import { ApiError } from "@els/core/api/errors";
 import { MAX_BATCH_SAMPLES } from "@els/core/samples/limits";
-import { InvalidMinuteError, mergeMinutes, packMinute, unpackMinute } from "@els/core/samples/packedMinute";
+import { InvalidMinuteError, mergeMinutes, packMinute, totalsOfPacked, unpackMinute } from "@els/core/samples/packedMinute";
 
 const unknownSession = () => new ApiError("session_unknown", "You have no session with this id and rate. Upload the session first.");
 
-function unpackBatch({ minutes, samplingRateHz }) {
+/** Checks each minute, and gives it as `{ startTs, bytes, count, edaSum, stressSum }`. */
+function readBatch({ minutes, samplingRateHz }) {
   let total = 0;
-  const unpacked = minutes.map(({ startTs, data }, index) => {
+  return minutes.map(({ startTs, data }, index) => {
     const bytes = Buffer.from(data, "base64");
     try {
-      const samples = unpackMinute(bytes, samplingRateHz);
-      total += samples.offsets.length;
+      const totals = totalsOfPacked(bytes, samplingRateHz);
+      total += totals.count;
       if (total > MAX_BATCH_SAMPLES) throw new ApiError("too_large", `A batch may hold ${MAX_BATCH_SAMPLES} samples.`);
-      return { startAt: new Date(startTs), bytes, samples };
+      return { startTs, bytes, ...totals };
     } catch (error) {
       throw error instanceof InvalidMinuteError ? new ApiError("invalid_request", `body.minutes.${index}: ${error.message}`) : error;
     }
   });
-  return { minutes: unpacked, total };
 }
 
-const sumOf = (values) => values.reduce((sum, value) => sum + value, 0);
-const totalsOf = ({ edas, levels }) => ({ count: edas.length, edaSum: sumOf(edas), stressSum: sumOf(levels) });
-
-/** The usual batch takes this one statement. The lock makes a deletion wait, or finds the session gone. */
-async function insertNewMinutes(db, userId, { sessionId, samplingRateHz }, minutes) {
-  let from = 1;
-  const rows = minutes.map(({ startAt, bytes, samples }) => {
-    from += bytes.length;
-    return { seconds: startAt / 1000, ...totalsOf(samples), from: from - bytes.length, length: bytes.length };
-  });
-  const [session] = await db.$queryRaw`
+// The lock makes a deletion wait, or finds the session gone. The minutes' bytes travel as one value, since an array would be sent as hex.
+const INSERT_MINUTES = {
+  name: "insert-minutes",
+  text: `
     WITH session AS (
-      SELECT s.key FROM "Participant" p JOIN "StudySession" s ON s."participantId" = p.id
-      WHERE p."userId" = ${userId}::uuid AND s.id = ${sessionId}::uuid AND s."samplingRateHz" = ${samplingRateHz}::int FOR KEY SHARE OF s
+      SELECT s.key FROM "StudySession" s
+      WHERE s."participantId" = (SELECT id FROM "Participant" WHERE "userId" = $1::uuid) AND s.id = $2::uuid AND s."samplingRateHz" = $3::int
+      FOR KEY SHARE
     ), inserted AS (
       INSERT INTO "SampleMinute" ("startAt", "sessionKey", count, "edaSum", "stressSum", data)
-      SELECT to_timestamp(r.seconds), session.key, r.count, r."edaSum", r."stressSum", substr(${Buffer.concat(minutes.map(({ bytes }) => bytes))}::bytea, r.from, r.length)
-      FROM session, json_to_recordset(${JSON.stringify(rows)}::text::json)
-        AS r(seconds bigint, count int, "edaSum" int, "stressSum" int, "from" int, length int)
+      SELECT to_timestamp(r.seconds), session.key, r.count, r."edaSum", r."stressSum", substr($4::bytea, r.from, r.length)
+      FROM session, json_to_recordset($5::text::json) AS r(seconds bigint, count int, "edaSum" int, "stressSum" int, "from" int, length int)
       ON CONFLICT DO NOTHING RETURNING 1
-    ) SELECT key, (SELECT count(*)::int FROM inserted) AS inserted FROM session`;
+    ) SELECT key, (SELECT count(*)::int FROM inserted) AS inserted FROM session`,
+};
+
+/** The usual batch takes this one statement. */
+async function insertNewMinutes(runPrepared, userId, { sessionId, samplingRateHz }, minutes) {
+  let from = 1;
+  const rows = minutes.map(({ startTs, bytes: { length }, count, edaSum, stressSum }) => {
+    from += length;
+    return { seconds: startTs / 1000, count, edaSum, stressSum, from: from - length, length };
+  });
+  const bytes = Buffer.concat(minutes.map((minute) => minute.bytes));
+  const [session] = await runPrepared(INSERT_MINUTES, [userId, sessionId, samplingRateHz, bytes, JSON.stringify(rows)]);
   if (!session) throw unknownSession();
   return session;
 }
@@ -50,19 +54,20 @@ function mergeIntoStored(db, sessionKey, rateHz, minutes) {
   return db.$transaction(async (tx) => {
     const [session] = await tx.$queryRaw`SELECT key FROM "StudySession" WHERE key = ${sessionKey}::int FOR NO KEY UPDATE`;
     if (!session) throw unknownSession();
-    const sent = new Map(minutes.map(({ startAt, samples }) => [startAt.getTime(), samples]));
-    const stored = await tx.sampleMinute.findMany({ where: { sessionKey, startAt: { in: minutes.map(({ startAt }) => startAt) } } });
+    const sent = new Map(minutes.map(({ startTs, bytes }) => [startTs, bytes]));
+    const stored = await tx.sampleMinute.findMany({ where: { sessionKey, startAt: { in: minutes.map(({ startTs }) => new Date(startTs)) } } });
     for (const { startAt, count, data } of stored) {
-      const merged = mergeMinutes(unpackMinute(data, rateHz), sent.get(startAt.getTime()));
+      const merged = mergeMinutes(unpackMinute(data, rateHz), unpackMinute(sent.get(startAt.getTime()), rateHz));
       if (merged.offsets.length === count) continue;
-      await tx.sampleMinute.updateMany({ where: { sessionKey, startAt }, data: { ...totalsOf(merged), data: packMinute(merged, rateHz) } });
+      const bytes = packMinute(merged, rateHz);
+      await tx.sampleMinute.updateMany({ where: { sessionKey, startAt }, data: { ...totalsOfPacked(bytes, rateHz), data: bytes } });
     }
   });
 }
 
-export async function storeSamples(db, userId, batch) {
-  const { minutes, total } = unpackBatch(batch);
-  const { key, inserted } = await insertNewMinutes(db, userId, batch, minutes);
+export async function storeSamples({ db, runPrepared, user, body: batch }) {
+  const minutes = readBatch(batch);
+  const { key, inserted } = await insertNewMinutes(runPrepared, user.id, batch, minutes);
   if (inserted < minutes.length) await mergeIntoStored(db, key, batch.samplingRateHz, minutes);
-  return { sessionId: batch.sessionId, received: total };
+  return { sessionId: batch.sessionId, received: minutes.reduce((sum, { count }) => sum + count, 0) };
 }
