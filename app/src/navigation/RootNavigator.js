@@ -5,6 +5,7 @@ import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { hasConsent } from "@/entities/settings";
 import { useSettings } from "@/hooks/useStore";
+import { HISTORY } from "@/platform/history";
 import { OnboardingScreen } from "@/scenes/onboarding/OnboardingScreen";
 import { STACK_SCREENS } from "./screens";
 import { Tabs } from "./Tabs";
@@ -23,7 +24,7 @@ export function RootNavigator() {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ formatter: () => t("common.appName") }}>
+    <NavigationContainer theme={theme} linking={HISTORY} documentTitle={{ formatter: () => t("common.appName") }}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {settings.onboardedAt === null ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
