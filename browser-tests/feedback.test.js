@@ -1,6 +1,5 @@
 import { cards, chooseAction, createCourseOn, enterCourse, openCard, setOffline, TEST_COURSE, writeComment } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
-import { inspect } from "./support/inspect.js";
 import { register, signIn } from "./support/signIn.js";
 
 async function postAssignment(teacher, title) {
@@ -186,7 +185,6 @@ test("refused posts keep their text, and can be retried, edited or discarded", a
   await app.row(/Test course.*Demo Teacher.*3 failed/).click();
   await app.button("courses.unsent.failed", { count: 3 }).click();
   await expect(app.radio("courses.thread.filters.unsent")).toBeInViewport();
-  await inspect(app, "unsent");
   const press = (words, key) =>
     cards(app, words)
       .getByRole("button", { name: app.t(key), exact: true })

@@ -1,9 +1,10 @@
 import { fileURLToPath } from "node:url";
 import { importFile } from "./support/compose.js";
-import { createCourseOn, enterCourse, TEST_COURSE } from "./support/course.js";
+import { createCourseOn, enterCourse, openCard, TEST_COURSE } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
-import { addColleague, choose, openRoster } from "./support/teaching.js";
+import { inspectDialog } from "./support/inspectDialog.js";
+import { addColleague, choose } from "./support/teaching.js";
 
 const LECTURE = fileURLToPath(new URL("../api/src/demo/lecture.vtt", import.meta.url));
 const LONG_NAME = "Student With-A-Double-Barrelled Name That Is Long";
@@ -20,22 +21,20 @@ async function livedInClass(server) {
   await addColleague(server);
 }
 
-async function inspectDialog(app, name) {
-  await expect(app.page.getByRole("dialog")).toBeVisible();
-  await inspect(app, name);
-  await app.page.keyboard.press("Escape");
-}
-
 for (const language of ["en", "de"]) {
   test(`Compose is accessible in ${language}`, async ({ server, openApp }) => {
     await livedInClass(server);
     const app = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { language });
+    await app.button("courses.new").click();
+    await inspectDialog(app, "new-post");
     await choose(app, "courses.new", "courses.newAssignment");
     await app.button("compose.post").click();
     await inspect(app, "assignment");
     await app.back();
 
     await choose(app, "courses.new", "courses.newTranscript");
+    await app.toggle("compose.giveStart").click();
+    await inspect(app, "transcript-form");
     await app.button("compose.import.paste").click();
     await app.confirm("compose.import.take");
     await expect(app.text("compose.import.errors.empty")).toBeVisible();
@@ -46,6 +45,7 @@ for (const language of ["en", "de"]) {
     await app.button("compose.passage.correctNumber", { number: 1 }).click();
     await inspectDialog(app, "passage");
     await app.button("compose.name.action").click();
+    await inspect(app, "name-choice");
     await app.row("Demo Student 2").click();
     await inspectDialog(app, "name");
 
@@ -63,18 +63,32 @@ for (const language of ["en", "de"]) {
     await inspect(app, "manage");
     await app.button("teaching.members.addTeacher").click();
     await inspectDialog(app, "co-teacher");
+    await app.button("teaching.members.removeName", { name: LONG_NAME }).click();
+    await inspect(app, "remove-member");
+    await app.confirm("teaching.members.remove");
+    await app.button("teaching.code.close").click();
+    await app.confirm("teaching.code.close");
+    await expect(app.text("teaching.code.closed")).toBeVisible();
+    await inspect(app, "manage-closed");
     await app.back();
 
     await choose(app, "courses.menu", "courses.questions");
+    await app.button("feedback.menu.open").click();
+    await inspectDialog(app, "post-menu");
     await app.button("feedback.item.reply").click();
     await inspect(app, "questions");
     await app.back();
 
-    await openRoster(app, "Derive the standard error.");
+    await openCard(app, "Derive the standard error.");
+    await inspect(app, "item-assignment-teacher");
+    await app.button("feedback.item.roster").click();
     await inspect(app, "roster");
     await app.button("teaching.extension.forName", { name: LONG_NAME }).click();
     await inspectDialog(app, "extension");
     await app.row(/^Demo Student 1/).click();
     await inspect(app, "review");
+    await app.button("teaching.review.next").click();
+    await expect(app.text("teaching.review.nothing")).toBeVisible();
+    await inspect(app, "review-nothing");
   });
 }

@@ -57,8 +57,8 @@ export function AddCourseSheet({ way, onAdded, onClose }) {
         onSubmitEditing={() => submit()}
         {...input}
       />
-      <Button kind="outlined" label={t("common.cancel")} onPress={onClose} />
       <Button label={t(`courses.${way}Confirm`)} busy={busy} onPress={submit} />
+      <Button kind="outlined" label={t("common.cancel")} onPress={onClose} />
     </Sheet>
   );
 }

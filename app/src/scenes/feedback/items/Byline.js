@@ -7,8 +7,10 @@ import { useMoment } from "@/scenes/feedback/parts/useMoment";
 import { textRoleOn } from "@/theme/colors";
 import { authorOf, KIND_ICONS } from "./itemWords";
 
+/** Of the first and last name, without titles such as "Prof. Dr.". */
 function initialsOf(name) {
-  const letters = name.match(/\S+/g)?.map((word) => [...word][0].toUpperCase()) ?? [];
+  const words = name.trim().replace(/^(\S{2,}\.\s+)+/, "");
+  const letters = words.match(/\S+/g)?.map((word) => [...word][0].toUpperCase()) ?? [];
   return letters.length > 1 ? letters[0] + letters[letters.length - 1] : letters[0];
 }
 

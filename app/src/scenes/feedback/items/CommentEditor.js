@@ -1,13 +1,14 @@
 import { MAX_BODY_CHARS } from "@els/core/feedback/limits";
 import { createContext, useContext, useState } from "react";
 import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
 import { onSendKeys } from "@/scenes/feedback/parts/sendKeys";
+import { useSheetAction } from "@/scenes/feedback/parts/useSheetAction";
 
 /** Closing it keeps the changed text as a draft, and only "Discard" drops that. */
 function CommentEditor({ item, onClose }) {
@@ -20,11 +21,10 @@ function CommentEditor({ item, onClose }) {
   const valid = body.trim() !== "" && body.length <= MAX_BODY_CHARS;
 
   const change = (text) => draft.save(text === item.body ? null : { body: text, route: ["Item", { courseId, itemId: id }] });
-  const [save, saving] = useAction(async () => {
-    if (!valid) return;
+  const saving = useSheetAction(onClose, async () => {
     if (draft.value || item.failure) await feedback.edit(courseId, id, { body: body.trim() }, { draftKeys: [key] });
-    onClose();
-  }, "errors");
+  });
+  const save = () => valid && saving.run();
   const discard = () => draft.save(null).then(onClose);
 
   if (draft.value === undefined) return null;
@@ -41,8 +41,9 @@ function CommentEditor({ item, onClose }) {
         onKeyPress={onSendKeys(save)}
         style={{ height: 160 }}
       />
+      {saving.failure && <Notice tone="error" text={saving.failure} />}
+      <Button label={t("common.save")} disabled={!valid} busy={saving.busy} onPress={save} />
       <Button kind="outlined" label={t(draft.value ? "common.discard.confirm" : "common.cancel")} onPress={discard} />
-      <Button label={t("common.save")} disabled={!valid} busy={saving} onPress={save} />
     </Sheet>
   );
 }

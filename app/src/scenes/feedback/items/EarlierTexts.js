@@ -35,7 +35,6 @@ function Texts({ item }) {
 export function EarlierTexts({ item }) {
   const { t } = useWording();
   const [open, setOpen] = useState(false);
-  if (item.revision < 2) return null;
   const label = t(open ? "feedback.work.hideEarlier" : "feedback.work.showEarlier");
   return (
     <>

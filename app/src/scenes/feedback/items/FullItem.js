@@ -13,19 +13,26 @@ export function FullItem({ item, ...card }) {
   const role = useCourseRole(item.courseId);
   const goTo = (name) => () => navigation.push(name, { courseId: item.courseId, itemId: item.id });
   const isSubmission = item.kind === "submission";
+  if (item.deleted) return <ItemCard item={item} {...card} />;
+
   const hasRoster = item.kind === "assignment" && role === "teacher" && item.unsent !== "create";
+  const hasReceipt = isSubmission && item.delivery !== "failed";
   const hasPassages = item.passageCount > 0;
+  const wasEdited = isSubmission && item.revision > 1;
+  const lead = hasRoster ? (
+    <Button icon="account-check-outline" label={t("feedback.item.roster")} onPress={goTo("Roster")} />
+  ) : (
+    hasReceipt && <Receipt item={item} />
+  );
 
   return (
-    <ItemCard item={item} {...card}>
-      {!item.deleted && (isSubmission || hasRoster || hasPassages) && (
+    <ItemCard item={item} lead={lead} {...card}>
+      {(hasPassages || wasEdited) && (
         <>
           {hasPassages && (
             <Button kind={isSubmission ? "outlined" : "filled"} icon="book-open-outline" label={t("feedback.item.read")} onPress={goTo("Reader")} />
           )}
-          {hasRoster && <Button icon="account-check-outline" label={t("feedback.item.roster")} onPress={goTo("Roster")} />}
-          {isSubmission && <Receipt item={item} />}
-          {isSubmission && <EarlierTexts item={item} />}
+          {wasEdited && <EarlierTexts item={item} />}
         </>
       )}
     </ItemCard>

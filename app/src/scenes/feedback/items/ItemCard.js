@@ -21,12 +21,14 @@ import { useCourseRole } from "./useCourseRole";
 
 const PREVIEW_LINES = { comment: 6, assignment: 3, transcript: 3, submission: 2 };
 
-function Content({ item, preview, showParent, terms }) {
+function Content({ item, preview, showParent, terms, lead }) {
   const { t } = useWording();
   if (item.deleted) return <Text color="onSurfaceVariant">{headlineOf(item, t)}</Text>;
   const text = item.body || item.preview;
   // Text that may never be delivered can always be read whole, and copied.
   const whole = !preview || item.delivery === "failed";
+  // A whole text can fill many screens, and must not push its deadline or date out of sight.
+  const tagsFirst = !preview && Boolean(item.title);
 
   return (
     <>
@@ -40,17 +42,20 @@ function Content({ item, preview, showParent, terms }) {
         </Row>
       ) : null}
       {item.title ? <Highlighted variant="cardTitle" selectable={whole} text={item.title} terms={terms} /> : null}
+      {tagsFirst ? <ItemTags item={item} /> : null}
+      {lead ? <View style={styles.lead}>{lead}</View> : null}
       {text ? <Highlighted selectable={whole} numberOfLines={whole ? undefined : PREVIEW_LINES[item.kind]} text={text} terms={terms} /> : null}
-      <ItemTags item={item} />
+      {tagsFirst ? null : <ItemTags item={item} />}
     </>
   );
 }
 
 /**
  * Any ITEM, with its menu, "me too" and delivery. A `preview` is cut to a few lines, and opens the item when tapped.
- * `showParent` and `showQuote` say what it refers to, `terms` are marked, `onReply(item)` adds a button, and `children` go below the text.
+ * `showParent` and `showQuote` say what it refers to, `terms` are marked, and `onReply(item)` adds a button.
+ * `lead` goes above the text, and `children` below it.
  */
-export const ItemCard = memo(function ItemCard({ item, preview, showParent = preview, showQuote = true, terms, onReply, children }) {
+export const ItemCard = memo(function ItemCard({ item, preview, showParent = preview, showQuote = true, terms, onReply, lead, children }) {
   const navigation = useNavigation();
   const colors = useColors();
   const role = useCourseRole(item.courseId);
@@ -68,7 +73,7 @@ export const ItemCard = memo(function ItemCard({ item, preview, showParent = pre
   return (
     <Card testID="item" gap={0} style={[styles.card, item.deleted && { borderStyle: "dashed" }, item.title && { borderColor: colors.primary }]}>
       <Body {...(preview && { onPress: open })} style={[styles.body, item.deleted && { paddingBottom: 12 }]}>
-        <Content item={item} preview={preview} showParent={showParent} terms={terms} />
+        <Content item={item} preview={preview} showParent={showParent} terms={terms} lead={lead} />
       </Body>
       <ItemMenu item={item} role={role} onEdit={edit} style={styles.menu} />
       {quoted || failed || children ? (
@@ -87,6 +92,7 @@ export const ItemCard = memo(function ItemCard({ item, preview, showParent = pre
 const styles = StyleSheet.create({
   card: { padding: 0 },
   body: { gap: 6, padding: 12, paddingBottom: 2 },
+  lead: { marginVertical: 4 },
   more: { paddingHorizontal: 12, paddingVertical: 6 },
   menu: { position: "absolute", top: 6, right: 2 },
 });

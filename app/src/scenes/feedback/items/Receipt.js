@@ -8,9 +8,8 @@ export function Receipt({ item }) {
   const { t } = useWording();
   const moment = useMoment();
   const say = (key, when) => t(`feedback.work.${key}`, { when: moment(when) });
-  const { unsent, delivery, late, edited, createdAt, updatedAt, writtenAt, effectiveDueAt } = item;
+  const { unsent, late, edited, createdAt, updatedAt, writtenAt, effectiveDueAt } = item;
 
-  if (delivery === "failed") return null;
   if (unsent === "create" || unsent === "edit") {
     return <Notice tone="neutral" icon="clock-outline" title={t(`feedback.work.waiting.${unsent}`)} text={t("feedback.work.waitingText")} />;
   }

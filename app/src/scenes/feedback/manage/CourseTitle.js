@@ -25,6 +25,7 @@ export function CourseTitle({ course }) {
   const [rename, busy] = useAction(async () => {
     if (!changed || error) return;
     await feedback.renameCourse(course.id, title);
+    setTyped(null);
     notify(t("teaching.renamed"));
   }, "errors");
 

@@ -4,6 +4,7 @@ import { ColumnList } from "@/components/ColumnList";
 import { Loaded } from "@/components/Loaded";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -23,17 +24,19 @@ function Management({ course }) {
   const [adding, setAdding] = useState(false);
   const members = useFeedback("members", [course.id], { select: removedLast, refetchInterval: MEMBERS_EVERY_MS });
   const search = usePeopleSearch(members.data);
-  const count = (role) => members.data.filter((member) => member.role === role && !member.removed).length;
+  const counted = (role) => ({ count: members.data.filter((member) => member.role === role && !member.removed).length });
 
   const header = (
     <>
       <OfflineNotice text={t("teaching.needsServer")} />
       <CourseTitle course={course} />
       <JoinCode course={course} />
-      <Text variant="section">{t("teaching.members.heading")}</Text>
-      {members.data && (
-        <Text>{`${t("courses.students", { count: count("student") })} · ${t("teaching.members.teachers", { count: count("teacher") })}`}</Text>
-      )}
+      <Stack gap={0}>
+        <Text variant="section">{t("teaching.members.heading")}</Text>
+        {members.data && (
+          <Text variant="secondary">{`${t("courses.students", counted("student"))} · ${t("teaching.members.teachers", counted("teacher"))}`}</Text>
+        )}
+      </Stack>
       <Button kind="outlined" icon="account-plus-outline" label={t("teaching.members.addTeacher")} onPress={() => setAdding(true)} />
       <PeopleSearch search={search} />
     </>

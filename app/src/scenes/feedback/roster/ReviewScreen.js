@@ -17,6 +17,7 @@ import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
 import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { Replies } from "@/scenes/feedback/items/Conversation";
 import { FullItem } from "@/scenes/feedback/items/FullItem";
+import { useShowSent } from "@/scenes/feedback/items/useShowSent";
 import { ExtensionSheet } from "./ExtensionSheet";
 import { StateTags } from "./RosterRow";
 
@@ -69,11 +70,16 @@ function Review({ courseId, itemId, roster, row, frame, repliedTo, isLast, onRep
   const nothing = () => <EmptyState icon="tray-remove" title={t("teaching.review.nothing")} text={t("teaching.review.nothingText")} />;
   // With a hardware keyboard the next reply can be typed at once. A phone's would cover the text that is to be read.
   const autoFocus = Platform.OS === "web" && Boolean(repliedTo);
-  const footer = submission && <CommentComposer courseId={courseId} parent={submission} autoFocus={autoFocus} onSent={onReplied} />;
+  const [scrollRef, showSent] = useShowSent(conversation.data?.replies ?? []);
+  function onSent(id) {
+    showSent(id);
+    onReplied();
+  }
+  const footer = submission && <CommentComposer courseId={courseId} parent={submission} autoFocus={autoFocus} onSent={onSent} />;
   const finished = repliedTo && repliedTo.userId === row?.userId;
 
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen {...frame} footer={footer} scrollRef={scrollRef}>
       <OfflineNotice />
       {repliedTo && !finished && <Notice tone="success" text={t("teaching.review.replied", { name: repliedTo.name })} />}
       {row && <Student row={row} assignment={assignment} />}
