@@ -7,7 +7,8 @@ const participant = ["text", "Pseudonym. It holds within this study only"];
 const sessionId = ["text", "Names a session together with participant"];
 const note = [
   "text",
-  `Free text, which may name people. ${IF_SHARED}. Text that a spreadsheet would run as a formula has an apostrophe put in front`,
+  `Free text, which may name people. ${IF_SHARED} or wrote none. A leading apostrophe is not part of it: ` +
+    "it keeps a note such as =1, NA or 007 from being read as a formula, a missing value or a number",
 ];
 const recordedMinutes = ["number", "Samples divided by the sampling rate, in minutes. Gaps do not count"];
 

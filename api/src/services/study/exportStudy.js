@@ -5,6 +5,7 @@ import { EDA_UNITS_PER_MICRO_S, MINUTE_MS, slotMs } from "@els/core/samples/limi
 import { unpackMinute } from "@els/core/samples/packedMinute";
 import { CODEBOOK, CODEBOOK_HEADER, codebookRows } from "./codebook.js";
 import { localTimeIn } from "./localTime.js";
+import { noteCell } from "./noteCell.js";
 import { pseudonymOf } from "./participants.js";
 
 // The export may run inside the server, which answers requests between two pages.
@@ -45,7 +46,7 @@ async function writeSession({ db, files, pseudonym, msByDate }, session) {
   }
   const times = [startedAt.toISOString(), endedAt?.toISOString()];
   const totals = [samples, minutesOf(samples * slotMs(rateHz))];
-  await files["sessions.csv"].addRows([[pseudonym, id, ...times, timeZone, rateHz, ...totals, simulated ? "TRUE" : "FALSE", note]]);
+  await files["sessions.csv"].addRows([[pseudonym, id, ...times, timeZone, rateHz, ...totals, simulated ? "TRUE" : "FALSE", noteCell(note)]]);
 }
 
 async function writeParticipant(db, files, { pseudonym, ...where }) {
@@ -59,7 +60,7 @@ async function writeParticipant(db, files, { pseudonym, ...where }) {
   await files["mood.csv"].addRows(
     entries.map(({ sessionId, at, valence, arousal, activity, place, note }) => [
       ...[pseudonym, exported.has(sessionId) ? sessionId : null, at.toISOString()],
-      ...[valence, arousal, activity, place, note],
+      ...[valence, arousal, activity, place, noteCell(note)],
     ]),
   );
 }
