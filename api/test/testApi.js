@@ -7,15 +7,15 @@ import supertest from "supertest";
 import { readConfig } from "../src/config.js";
 import { startServer } from "../src/index.js";
 import { createLog } from "../src/log.js";
-import { createPostgresDatabase, prepareDataDir } from "./emptyDatabase.js";
+import { createPostgresDatabase, prepareDataDir, restoreDump } from "./emptyDatabase.js";
 import { settableClock } from "./settableClock.js";
 import { signedInUser } from "./signedInUser.js";
 
 /**
  * Starts the server in this process on a fresh database: PGlite, or PostgreSQL under `test:postgres`. Its clock stands at `now`.
- * Other options override the config. Start one per file; `createUser` keeps tests apart.
+ * `restore` is a dump to start from. Other options override the config. Start one per file; `createUser` keeps tests apart.
  */
-export async function startTestApi({ now = "2026-10-19T08:00:00Z", ...overrides } = {}) {
+export async function startTestApi({ now = "2026-10-19T08:00:00Z", restore, ...overrides } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "els-api-"));
   const postgres = process.env.TEST_POSTGRES_URL;
   const databaseUrl = postgres ? await createPostgresDatabase(postgres) : await prepareDataDir(dataDir);
@@ -26,6 +26,7 @@ export async function startTestApi({ now = "2026-10-19T08:00:00Z", ...overrides 
   const log = { info, failure: (what, error) => (failures.push(error), failure(what, error)) };
 
   const config = { ...readConfig({ PORT: "0", DATA_DIR: dataDir }), databaseUrl, webDir: join(dataDir, "web"), passwordCost: 4, ...overrides };
+  if (restore) await restoreDump(config, restore, log);
   const server = await startServer(config, { clock, log });
   const http = supertest(`http://127.0.0.1:${server.config.port}`);
 
