@@ -33,6 +33,41 @@ function restrictImports(folder, layer, ...more) {
   return { files: [`app/src/${folder}/**`], ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 
+// What Node and browsers have and a phone lacks: Hermes as React Native 0.86 ships it, with Expo's additions.
+const notOnPhones = { message: "Phones lack this. Hermes runs the app and core there." };
+const membersOf = (object, names) => names.split(" ").map((property) => ({ ...(object && { object }), property, ...notOnPhones }));
+const PHONE_RULES = {
+  "no-restricted-properties": [
+    "error",
+    ...membersOf(null, "toSorted throwIfAborted formatRange fromBase64 toBase64 fromHex toHex getOrInsert"),
+    ...membersOf("Intl", "DisplayNames DurationFormat ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf"),
+    ...membersOf("Object", "groupBy"),
+    ...membersOf("Map", "groupBy"),
+    ...membersOf("Array", "fromAsync"),
+    ...membersOf("RegExp", "escape"),
+  ],
+  "no-restricted-globals": [
+    "error",
+    ..."Buffer CompressionStream FinalizationRegistry Iterator crypto document localStorage location navigator sessionStorage"
+      .split(" ")
+      .map((name) => ({ name, ...notOnPhones })),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    { selector: "Literal[regex.flags=/v/]", ...notOnPhones },
+    {
+      selector:
+        "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/]",
+      message: "Hermes has no iterator helpers. Spread into an array first.",
+    },
+    { selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']", message: "On phones TextDecoder reads only UTF-8." },
+    {
+      selector: "ImportDeclaration[source.value='react-native'] > ImportSpecifier[imported.name='Modal']",
+      message: "Use Dialog from @/platform/dialogs, since iOS shows one modal at a time.",
+    },
+  ],
+};
+
 const scenesFolder = new URL("app/src/scenes", import.meta.url);
 const scenes = existsSync(scenesFolder) ? readdirSync(scenesFolder) : [];
 
@@ -56,6 +91,7 @@ export default defineConfig([
     ),
   },
   { files: ["**/*.{js,cjs,mjs}"], rules: { "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }] } },
+  { files: ["app/src/**", "core/src/**"], ignores: [...TESTS, "**/*.web.js", "app/src/platform/dialogs.js"], rules: PHONE_RULES },
   ...LAYERS.flat().map((layer) => restrictImports(layer, layer)),
   ...scenes.map((scene) =>
     restrictImports(`scenes/${scene}`, "scenes", { regex: `^@/scenes/(?!${scene}/)`, message: "Scenes don't import each other." }),
