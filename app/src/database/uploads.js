@@ -35,11 +35,12 @@ export const readSessionsWithDueSamples = (tx, scope) =>
 export const readDueMinutes = (tx, sessionId, limit) =>
   tx.all(`SELECT start_ts AS startTs, count, data FROM ${unsentMinutesOf("?")} ORDER BY start_ts LIMIT ?`, [sessionId, limit]);
 
-/** Only the last minute that was sent can have grown meanwhile. */
-export function markMinutesSent(tx, sessionId, minutes) {
+/** Only the last minute that was sent can have grown meanwhile. A running session is never complete, so its failure ends here. */
+export async function markMinutesSent(tx, sessionId, minutes) {
   const last = minutes[minutes.length - 1];
   const sql = "UPDATE minutes SET uploaded_count = IIF(start_ts = ?, ?, count) WHERE session_id = ? AND start_ts BETWEEN ? AND ?";
-  return tx.run(sql, [last.startTs, last.count, sessionId, minutes[0].startTs, last.startTs]);
+  await tx.run(sql, [last.startTs, last.count, sessionId, minutes[0].startTs, last.startTs]);
+  await tx.run("UPDATE sessions SET sync_state = 'queued' WHERE id = ? AND sync_state = 'failed'", [sessionId]);
 }
 
 /** For a session that the server turns out not to have. */

@@ -34,6 +34,12 @@ test.each([
   expect(phone.account.get().user).not.toBeNull();
 });
 
+test("a 401 is met with one refresh, and the call is repeated", async () => {
+  server.expireAccessTokens();
+  expect((await getMe()).id).toBe(phone.user.id);
+  expect(phone.line.sent().slice(-3)).toMatchObject([{ name: "GET /me" }, { name: "POST /auth/refresh" }, { name: "GET /me" }]);
+});
+
 test("a call ends when it is aborted, when the network goes, and when its account signs out", async () => {
   server.delayBy(10_000);
   const controller = new AbortController();

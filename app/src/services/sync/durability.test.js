@@ -133,6 +133,8 @@ test("recording at 10 Hz while syncing, exporting and deleting another session m
   await busy.logMood();
   const [sessionId, quietId] = await Promise.all([busy, quiet].map((phone) => phone.startRecording()));
   const from = busy.clock.now();
+  // The clock races ahead of the real server, so no request may time out by it.
+  for (const { clock } of [busy, quiet]) clock.timersFrozen = true;
 
   // As on a phone, each statement takes a while, and readings arrive in between.
   const errors = [];

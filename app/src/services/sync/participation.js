@@ -1,5 +1,9 @@
 import { NO_PARTICIPATION, readParticipation, withholdRecords, writeParticipation } from "@/database/participations";
+import { DEFAULT_SETTINGS } from "@/entities/settings";
 import { RECOMMENDATIONS, RECORD_TOPICS } from "@/entities/syncRules";
+
+const { studyCode, syncEnabled, syncEda, syncMood, syncContext } = DEFAULT_SETTINGS;
+const UNDECIDED = { studyCode, syncEnabled, syncEda, syncMood, syncContext };
 
 /** Keeps in `store` what the server last said of the account's study. Its methods must not overlap. */
 export function createParticipation({ db, clock, settings, store }) {
@@ -12,11 +16,10 @@ export function createParticipation({ db, clock, settings, store }) {
   }
 
   return {
-    /** One person's choice to sync is not the next one's. */
+    /** One person's choice of what to sync is not the next one's. */
     async load(accountId) {
       const { syncAccountId } = settings.get();
-      if (accountId && accountId !== syncAccountId)
-        await settings.update({ syncAccountId: accountId, ...(syncAccountId && { syncEnabled: false, studyCode: null }) });
+      if (accountId && accountId !== syncAccountId) await settings.update({ syncAccountId: accountId, ...(syncAccountId && UNDECIDED) });
       store.set({ accountId, ...(accountId ? await db.read((tx) => readParticipation(tx, accountId)) : NO_PARTICIPATION) });
     },
 

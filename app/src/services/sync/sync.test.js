@@ -52,7 +52,8 @@ test("switching sync off stops it mid-run, and on again sends the rest", async (
 });
 
 test("coming to the front syncs, in batches of up to 5,000 samples, and notes the time", async () => {
-  const phone = await startSyncingPhone(server, { user: await server.createUser(), code, ...ON });
+  const phone = await startSyncingPhone(server, { user: await server.createUser(), code });
+  await phone.switch(ON);
   await phone.startRecording();
   await phone.pass(14 * MINUTE_MS);
   phone.foreground.set({ active: false });
@@ -126,6 +127,19 @@ test("90 minutes offline, waiting for Wi-Fi and a 429 use up no retry; failures 
   await expectAllOnServer(phone);
 });
 
+test("a running session that has failed is queued again once a later run gets through", async () => {
+  const phone = await startSyncingPhone(server, { user: await server.createUser(), code, samplingRateHz: 1, ...ON });
+  await phone.startRecording();
+  const mend = phone.line.disturb(UPLOAD, refusing(500, "server_error"));
+  await phone.study.syncNow();
+  for (const minutes of [1, 5, 15]) await phone.pass(minutes * MINUTE_MS);
+  expect(await phone.states()).toEqual(["failed"]);
+  mend();
+  for (const active of [false, true]) phone.foreground.set({ active });
+  await phone.idle();
+  expect(await phone.states()).toEqual(["queued"]);
+});
+
 test("a recording syncs after 15 minutes although timers are frozen", async () => {
   const phone = await startSyncingPhone(server, { user: await server.createUser(), code });
   await phone.switch(ON);
@@ -159,10 +173,11 @@ test("data from before any sign-in waits for a confirmation, and never uploads a
   await phone.study.claim().then(phone.idle);
   await expectAllOnServer(phone);
 
-  await phone.switch({ syncEnabled: false });
+  await phone.switch({ syncContext: true });
   await phone.logMood();
   await phone.signIn(await server.createUser());
   await phone.study.join(code);
+  expect(phone.settings.get()).toMatchObject({ syncEnabled: false, syncContext: false });
   await phone.switch(ON);
   expect(await phone.study.countServerData()).toMatchObject({ sessions: 0, moodEntries: 0 });
 });
