@@ -1,23 +1,9 @@
-import { DEMO_STUDY_CODE } from "../core/src/sync/studyCode.js";
+import { setOffline } from "./support/course.js";
 import { expect, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
 import { pairRing, recordFor, saveMood, startRecording, stopRecording } from "./support/ring.js";
 import { signIn } from "./support/signIn.js";
-
-async function openSetting(app, key) {
-  await app.openTab("Settings");
-  await app.row(app.t(key)).click();
-}
-
-async function joinStudy(app, switches) {
-  await openSetting(app, "study.title");
-  await signIn(app, "Demo Student 2", { here: true });
-  await app.button("study.useDemoCode", { code: DEMO_STUDY_CODE }).click();
-  await expect(app.button("study.changeCode")).toBeVisible();
-  for (const name of switches) await app.toggle(`study.switches.${name}.title`).click();
-  await expect(app.text("study.status.done")).toBeVisible();
-  await app.back();
-}
+import { joinStudy, openRecommendations, openSetting, uploadPatterns } from "./support/study.js";
 
 async function recordWithMood(app) {
   await pairRing(app);
@@ -52,29 +38,96 @@ test("acceptance 12: server deletion asks first, then leaves nothing", async ({ 
   await recordWithMood(app);
   await stopRecording(app);
   await expect.poll(() => onServer(server)).toEqual({ samples: true, sessions: 1, moods: 1 });
+  await uploadPatterns(server);
+  await openRecommendations(app);
+  await expect(app.words(/^Based on/)).toHaveCount(3);
+  await app.back();
+
   await openSetting(app, "study.deletion.title");
   await expect(app.page.getByRole("radio", { checked: true })).toHaveCount(0);
   await app.page.getByRole("radio", { name: app.t("study.deletion.all.label") }).click();
   await app.button("study.deletion.next").click();
-  await expect(app.page.getByRole("dialog")).toContainText("1 session and 1 mood entry");
+  await expect(app.page.getByRole("dialog")).toContainText("7 sessions and 11 mood entries");
   await app.confirm("study.deletion.confirm");
   await expect(app.text("study.deletion.done.all")).toBeVisible();
   expect(await onServer(server)).toEqual({ samples: false, sessions: 0, moods: 0 });
   await app.back();
-  await app.openTab("Feedback");
-  await app.row(app.t("recommendations.title")).click();
+  await setOffline(app, true);
+  await openRecommendations(app);
   await expect(app.text("recommendations.none")).toBeVisible();
-  await inspect(app, "recommendations");
+  await Promise.all([app.page.waitForResponse(/recommendations/), setOffline(app, false)]);
+  await expect(app.text("recommendations.none")).toBeVisible();
 });
 
 for (const language of ["en", "de"]) {
-  test(`the study's screens are accessible in ${language}`, async ({ openApp }) => {
+  test(`a student who has recorded before signing in joins, claims the records and syncs (${language})`, async ({ openApp, server }) => {
     const app = await openApp({ language });
-    await joinStudy(app, ["syncEnabled"]);
+    await recordWithMood(app);
+    await stopRecording(app);
     await openSetting(app, "study.title");
+    await inspect(app, "study-signed-out");
+    await signIn(app, "Demo Student 2", { here: true });
+    await app.field("study.code").fill("WRONG-CODE");
+    await app.button("study.join").click();
+    await expect(app.text("errors.study_code_unknown")).toBeVisible();
+    await expect(app.text("study.unowned.title")).toBeVisible();
+    await inspect(app, "study-unowned");
+
+    await app.field("study.code").fill("study demo");
+    await app.button("study.join").click();
+    await expect(app.button("study.changeCode")).toBeVisible();
+    await app.toggle("study.switches.syncEnabled.title").click();
+    await expect(app.words(app.t("study.lastSyncAt", { time: "" }))).toBeVisible();
+    expect(await onServer(server)).toEqual({ samples: false, sessions: 0, moods: 0 });
+    await app.button("study.unowned.claim").click();
+    await expect.poll(() => onServer(server)).toEqual({ samples: true, sessions: 1, moods: 1 });
+    await expect(app.text("study.status.done")).toBeVisible();
     await inspect(app, "study");
     await app.back();
+    await inspect(app, "settings-signed-in");
+    await openSetting(app, "account.title");
+    await expect(app.text("study.lastSync")).toBeVisible();
+    await expect(app.text("study.never")).toHaveCount(0);
+    await inspect(app, "account-synced");
+  });
+
+  test(`recommendations load, and stay readable offline (${language})`, async ({ openApp, server }) => {
+    const app = await openApp({ language });
+    await joinStudy(app, []);
+    await setOffline(app, true);
+    await openRecommendations(app);
+    await expect(app.text("recommendations.notLoaded")).toBeVisible();
+    await setOffline(app, false);
+    await expect(app.button("recommendations.setUpSync")).toBeVisible();
+    await inspect(app, "recommendations-none");
+    await app.back();
+
+    const advice = app.words({ en: /^(Try|Consider) /, de: /^(Planen|Probieren|Überlegen) Sie/ }[language]);
+    await uploadPatterns(server);
+    await openRecommendations(app);
+    await expect(advice).toHaveCount(3);
+    await inspect(app, "recommendations");
+    await app.back();
+    await setOffline(app, true);
+    await openRecommendations(app);
+    await expect(app.text("recommendations.offline")).toBeVisible();
+    await expect(advice).toHaveCount(3);
+    await inspect(app, "recommendations-offline");
+  });
+
+  test(`a teacher's deletion names the courses that lose material (${language})`, async ({ openApp }) => {
+    const app = await openApp({ language, takePart: false });
+    await signIn(app, "Demo Teacher");
     await openSetting(app, "study.deletion.title");
+    await app.button("study.deletion.next").click();
+    await expect(app.text("study.deletion.choose")).toBeVisible();
     await inspect(app, "delete-server-data");
+    await app.page.getByRole("radio", { name: app.t("study.deletion.all.label") }).click();
+    await app.button("study.deletion.next").click();
+    await expect(app.page.getByRole("dialog")).toContainText(/\d (assignment|Aufgabe).* \d Trans[ck]ript.*Introduction to Statistics/i);
+    await inspect(app, "delete-server-data-teacher");
+    await app.confirm("study.deletion.confirm");
+    await expect(app.text("study.deletion.done.all")).toBeVisible();
+    await inspect(app, "delete-server-data-done");
   });
 }

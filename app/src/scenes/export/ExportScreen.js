@@ -2,14 +2,16 @@ import dayjs from "dayjs";
 import { useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { DateTimeField } from "@/components/DateTimeField";
+import { Notice } from "@/components/Notice";
 import { RowGroup, SwitchRow } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
 import { Segmented } from "@/components/Segmented";
+import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { addDays, dateOf } from "@/entities/calendar";
 import { useStore } from "@/hooks/useStore";
-import { ExportResult } from "./ExportResult";
+import { ExportedFiles } from "./ExportedFiles";
 
 const FORMATS = ["csv", "json"].map((value) => ({ value, label: value.toUpperCase() }));
 
@@ -21,7 +23,7 @@ export function ExportScreen() {
     const today = dateOf(clock.now());
     return { firstDate: addDays(today, -6), lastDate: today, format: "csv", include: { samples: true, mood: true, sessions: true } };
   });
-  // Files never outlive the choices that they were made for.
+  // A changed choice or leaving the screen ends the export.
   useEffect(() => exporter.cancel, [exporter, request]);
 
   const change = (changes) => setRequest({ ...request, ...changes });
@@ -36,14 +38,16 @@ export function ExportScreen() {
   if (status === "done" && outputs.length > 0) {
     return (
       <Screen title={t("export.title")} footer={<Button kind="outlined" label={t("export.again")} onPress={exporter.cancel} />}>
-        <ExportResult status={status} outputs={outputs} />
+        <ExportedFiles outputs={outputs} />
       </Screen>
     );
   }
 
   const footer = (
     <>
-      <ExportResult status={status} progress={progress} outputs={outputs} />
+      {status === "running" && <Text center>{t("export.progress", { percent: Math.floor(100 * progress) })}</Text>}
+      {status === "failed" && <Notice tone="error" text={t("export.failed")} />}
+      {status === "done" && <Notice text={t("export.empty")} />}
       {status === "running" ? (
         <Button kind="outlined" label={t("common.cancel")} onPress={exporter.cancel} />
       ) : (

@@ -13,7 +13,7 @@ const ACTIONS = { done: "syncNow", queued: "syncNow", failure: "syncNow", failed
 export function SyncStatus() {
   const { t, format } = useWording();
   const { sync, account } = useServices();
-  const { lastSyncAt, deletedAt } = useStore(sync);
+  const { participant, lastSyncAt, deletedAt } = useStore(sync);
   const { user } = useStore(account);
   const { status, words, counts } = useSyncStatus();
   const [syncNow] = useAction(sync.syncNow);
@@ -23,6 +23,7 @@ export function SyncStatus() {
   const { queued, failed, unowned } = counts;
   const unsent = { sessions: queued.sessions + failed.sessions, moodEntries: queued.moodEntries + failed.moodEntries };
   const details = [
+    user && participant && status === "off" && t("study.switchOnHint", { name: t("study.switches.syncEnabled.title") }),
     totalOf(unsent) > 0 && t("study.notYetSent", { records: countWords(t, "study", unsent) }),
     user && lastSyncAt && t("study.lastSyncAt", { time: format.dateTime(lastSyncAt) }),
     user && deletedAt && t("study.deleted", { date: format.date(deletedAt) }),
