@@ -20,7 +20,7 @@ test("acceptance 7: a session's CSV has the header and a row for each sample", a
   const [header, ...rows] = (await download(app, app.row(/samples_.*csv/))).trimEnd().split("\r\n");
   expect(header).toBe("ts_iso,session_id,eda_us,stress");
   expect(rows.length).toBeGreaterThan(1);
-  await expect(app.text("export.rows", { rows: rows.length })).toBeVisible();
+  await expect(app.words(new RegExp(`samples_.*csv\\s+Rows: ${rows.length}$`))).toBeVisible();
 
   await app.button("export.again").click();
   await app.page.getByRole("radio", { name: "JSON" }).click();

@@ -76,8 +76,10 @@ for (const language of ["en", "de"]) {
     await app.field("study.code").fill("study demo");
     await app.button("study.join").click();
     await expect(app.button("study.changeCode")).toBeVisible();
+    await expect(app.text("study.switchOnHint", { name: app.t("study.switches.syncEnabled.title") })).toBeVisible();
     await app.toggle("study.switches.syncEnabled.title").click();
     await expect(app.words(app.t("study.lastSyncAt", { time: "" }))).toBeVisible();
+    await expect(app.text("study.status.unowned")).toBeVisible();
     expect(await onServer(server)).toEqual({ samples: false, sessions: 0, moods: 0 });
     await app.button("study.unowned.claim").click();
     await expect.poll(() => onServer(server)).toEqual({ samples: true, sessions: 1, moods: 1 });

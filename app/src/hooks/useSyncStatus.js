@@ -8,7 +8,8 @@ function progressOf({ running, wait }, counts) {
   if (running || !counts) return "running";
   if (wait) return wait.reason;
   if (totalOf(counts.failed) > 0) return "failed";
-  return totalOf(counts.queued) > 0 ? "queued" : "done";
+  if (totalOf(counts.queued) > 0) return "queued";
+  return totalOf(counts.unowned) > 0 ? "unowned" : "done";
 }
 
 /** Where sync stands: `status` is a key of the texts `study.status`, `words` its text, and `counts` those of `sync.counts()` once loaded. */

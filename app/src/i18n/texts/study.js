@@ -4,7 +4,7 @@ export default {
     signInTitle: "Sign in to sync",
     signInText: "Your recordings stay on this phone until you sign in, enter your study's code and switch sync on.",
     study: "Your study",
-    pseudonym: "Researchers see you as %{pseudonym}.",
+    pseudonym: "Researchers see you as:\n%{pseudonym}",
     code: "Study code",
     codeHint: "You get it from your study team.",
     codeMissing: "Enter the code first.",
@@ -88,7 +88,7 @@ export default {
     signInText:
       "Ihre Aufzeichnungen bleiben auf diesem Telefon, bis Sie sich anmelden, den Studiencode eingeben und die Synchronisierung einschalten.",
     study: "Ihre Studie",
-    pseudonym: "Forschende sehen Sie als %{pseudonym}.",
+    pseudonym: "Forschende sehen Sie als:\n%{pseudonym}",
     code: "Studiencode",
     codeHint: "Sie erhalten ihn von Ihrem Studienteam.",
     codeMissing: "Geben Sie zuerst den Code ein.",

@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { DateTimeField } from "@/components/DateTimeField";
+import { Field } from "@/components/Field";
 import { Notice } from "@/components/Notice";
 import { RowGroup, SwitchRow } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
@@ -60,7 +61,9 @@ export function ExportScreen() {
     <Screen title={t("export.title")} footer={footer}>
       <DateTimeField dateOnly {...dateField("firstDate")} />
       <DateTimeField dateOnly {...dateField("lastDate")} error={isReversed ? t("export.reversed") : undefined} />
-      <Segmented label={t("export.format")} options={FORMATS} value={request.format} onChange={(format) => change({ format })} />
+      <Field label={t("export.format")} hint={t(`export.formatHints.${request.format}`)}>
+        <Segmented label={t("export.format")} options={FORMATS} value={request.format} onChange={(format) => change({ format })} />
+      </Field>
       <RowGroup title={t("export.include")}>
         {Object.entries(request.include).map(([table, value]) => (
           <SwitchRow

@@ -22,7 +22,11 @@ export function ExportedFiles({ outputs }) {
       <Notice tone="success" text={t("export.ready", { count: outputs.length })} />
       <RowGroup>
         {outputs.map((output) => (
-          <InfoRow key={output.file.name} title={output.file.name} description={t("export.rows", { rows: format.number(output.rows) })}>
+          <InfoRow
+            key={output.file.name}
+            title={output.table ? t(`export.tables.${output.table}`) : t("export.allTables")}
+            description={`${output.file.name}\n${t("export.rows", { rows: format.number(output.rows) })}`}
+          >
             <Button
               compact
               icon="share-variant"

@@ -6,7 +6,7 @@ import { InfoRow, RowGroup } from "@/components/Rows";
 import { TextField } from "@/components/TextField";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
-import { useAction } from "@/hooks/useAction";
+import { failureText, useAction } from "@/hooks/useAction";
 import { useSettings, useStore } from "@/hooks/useStore";
 
 function CodeForm({ hint, onDone, onCancel }) {
@@ -15,11 +15,15 @@ function CodeForm({ hint, onDone, onCancel }) {
   const [code, setCode] = useState(useSettings().studyCode ?? "");
   const [error, setError] = useState(null);
 
-  const [join, joining] = useAction(async (typed) => {
+  function type(typed) {
     setCode(typed);
-    setError(typed.trim() ? null : t("study.codeMissing"));
-    if (!typed.trim()) return;
-    await sync.join(typed).then(onDone, (failure) => setError(t(`errors.${failure.code}`, { defaultValue: t("common.actionFailed") })));
+    setError(null);
+  }
+
+  const [join, joining] = useAction(async (typed) => {
+    type(typed);
+    if (!typed.trim()) return setError(t("study.codeMissing"));
+    await sync.join(typed).then(onDone, (failure) => setError(failureText(t, failure, "errors")));
   });
 
   return (
@@ -29,7 +33,7 @@ function CodeForm({ hint, onDone, onCancel }) {
         hint={hint}
         error={error}
         value={code}
-        onChangeText={setCode}
+        onChangeText={type}
         onSubmitEditing={() => join(code)}
         maxLength={MAX_TYPED_CODE_CHARS}
         autoCapitalize="characters"

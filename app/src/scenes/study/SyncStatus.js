@@ -8,7 +8,7 @@ import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { countWords } from "@/i18n/countWords";
 
 const TONES = { off: "neutral", done: "success", failure: "warning", failed: "error" };
-const ACTIONS = { done: "syncNow", queued: "syncNow", failure: "syncNow", failed: "retry" };
+const ACTIONS = { done: "syncNow", queued: "syncNow", unowned: "syncNow", failure: "syncNow", failed: "retry" };
 
 export function SyncStatus() {
   const { t, format } = useWording();

@@ -11,8 +11,9 @@ const ROWS_PER_STEP = 5000;
 const READERS = { sessions: readSessionsBetween, mood: readMoodsBetween };
 
 /**
- * Writes the local days `firstDate` to `lastDate`, and returns `[{ file, rows, mimeType }]`. A table without rows gets no CSV file.
- * `onStep(fraction)` is awaited every few thousand rows. If it or anything else throws, the files are deleted.
+ * Writes the local days `firstDate` to `lastDate`, and returns `[{ file, table, rows, mimeType }]`. A table without rows gets no CSV file.
+ * `table` is null for JSON, which holds them all. `onStep(fraction)` is awaited every few thousand rows.
+ * If it or anything else throws, the files are deleted.
  */
 export async function writeExport({ db, files, onStep }, { firstDate, lastDate, format: extension, include }) {
   const format = FORMATS[extension];
@@ -45,10 +46,11 @@ export async function writeExport({ db, files, onStep }, { firstDate, lastDate, 
 
   try {
     for (const tables of format.filePerTable ? TABLES.map((table) => [table]) : [TABLES]) {
-      const name = `${format.filePerTable ? tables[0] : "export"}_${firstDate}_${lastDate}`;
+      const onlyTable = format.filePerTable ? tables[0] : null;
+      const name = `${onlyTable ?? "export"}_${firstDate}_${lastDate}`;
       const startFile = (part) => {
         const file = files.createFile(`${name}${part > 1 ? `_part${part}` : ""}.${extension}`);
-        outputs.push({ file, rows: 0, mimeType: format.mimeType });
+        outputs.push({ file, table: onlyTable, rows: 0, mimeType: format.mimeType });
         return outputs[outputs.length - 1];
       };
       const target = createSplitFile({ format, tables, startFile });
