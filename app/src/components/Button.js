@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "@/context/AppearanceContext";
 import { textRoleOn } from "@/theme/colors";
+import { MAX_TEXT_SCALE } from "@/theme/fonts";
 import { CONTROL_HEIGHT, RADIUS, TARGET } from "@/theme/sizes";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -15,7 +16,7 @@ export function Button({ label, icon, kind = "filled", tone = "primary", compact
   return (
     <Touchable aria-busy={busy} style={[styles.button, compact && styles.compact, paint, style]} {...rest}>
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
-      <Text variant={compact ? "label" : "strong"} color={ink} center>
+      <Text variant={compact ? "label" : "strong"} color={ink} maxFontSizeMultiplier={MAX_TEXT_SCALE.button} center>
         {label}
       </Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useColors } from "@/context/AppearanceContext";
 import { RADIUS } from "@/theme/sizes";
 import { Button } from "./Button";
@@ -5,14 +6,18 @@ import { Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 
-/** `action` holds a Button's props. */
-export function EmptyState({ icon, title, text, action }) {
+/** `picture` stands in place of the `icon`, and `action` holds a Button's props. */
+export function EmptyState({ icon, picture, title, text, action }) {
   const colors = useColors();
   const panel = { alignItems: "center", padding: 20, borderWidth: 1, borderStyle: "dashed", borderRadius: RADIUS.card };
 
   return (
     <Stack gap={8} style={[panel, { borderColor: colors.outline, backgroundColor: colors.elevation.level1 }]}>
-      <Icon name={icon} size={36} />
+      {picture ?? (
+        <View style={{ padding: 16, borderRadius: 32, backgroundColor: colors.primaryContainer }}>
+          <Icon name={icon} size={32} color="onPrimaryContainer" />
+        </View>
+      )}
       <Text variant="cardTitle" center>
         {title}
       </Text>

@@ -16,7 +16,7 @@ export function Header({ title, onBack, actions, children }) {
       <Row gap={4} style={[COLUMN, { minHeight: 60, paddingVertical: 8, paddingLeft: onBack ? 4 : GUTTER, paddingRight: 12 }]}>
         {onBack ? <IconButton icon="arrow-left" color="onBand" label={t("common.back")} onPress={onBack} /> : null}
         <Fill>
-          <Text variant={onBack ? "section" : "title"} aria-level={1} color="onBand" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant={onBack ? "section" : "title"} aria-level={1} color="onBand" numberOfLines={2}>
             {title}
           </Text>
         </Fill>

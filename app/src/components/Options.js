@@ -51,6 +51,21 @@ export function OptionChips({ label, options, value, onChange, wrap = true }) {
   );
 }
 
+/** One choice among pictured tiles, `columns` to a line where their labels leave room. `options` are `{ value, label, icon }`. */
+export function OptionGrid({ label, options, value, onChange, columns }) {
+  const cell = [styles.cell, { minWidth: `${100 / columns - 3}%` }];
+  return (
+    <Row role="radiogroup" aria-label={label} wrap gap={6}>
+      {options.map((option) => (
+        <Option key={option.value} chosen={option.value === value} onPress={() => onChange(option.value)} style={cell}>
+          <Icon name={option.value === value ? "check-circle" : option.icon} />
+          <Text variant="label">{option.label}</Text>
+        </Option>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   option: {
     maxWidth: "100%",
@@ -61,5 +76,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.option,
   },
+  cell: { flexGrow: 1, flexDirection: "column", gap: 0, paddingHorizontal: 2, paddingVertical: 8 },
   tile: { gap: 12, paddingHorizontal: 16, paddingVertical: 14 },
 });

@@ -33,8 +33,8 @@ export function PromptProvider({ children }) {
       {question && (
         <Sheet title={question.title} onClose={() => answer(false)}>
           <Text>{question.body}</Text>
-          <Button kind="outlined" label={question.cancelLabel} onPress={() => answer(false)} />
           <Button tone={question.destructive ? "error" : "primary"} label={question.confirmLabel} onPress={() => answer(true)} />
+          <Button kind="outlined" label={question.cancelLabel} onPress={() => answer(false)} />
         </Sheet>
       )}
       {message && (

@@ -25,7 +25,7 @@ export function RowGroup({ title, children }) {
   );
 }
 
-function RowHead({ icon, leading, title, description, tone = "primary", trailing }) {
+function RowHead({ icon, leading, title, description, tone = "primary", trailing, details }) {
   const borderColor = useColors()[tone];
   return (
     <Row gap={12}>
@@ -41,6 +41,7 @@ function RowHead({ icon, leading, title, description, tone = "primary", trailing
           {title}
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
+        {details}
       </Fill>
       {trailing}
     </Row>
@@ -57,6 +58,7 @@ export function InfoRow({ children, ...head }) {
   );
 }
 
+/** `details` continue the column of its text, while `children` take the whole width below. */
 export function LinkRow({ onPress, disabled, children, ...head }) {
   return (
     <Touchable onPress={onPress} disabled={disabled} style={styles.row}>

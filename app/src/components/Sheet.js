@@ -18,7 +18,7 @@ export function Sheet({ title, onClose, children }) {
     <Dialog title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.backdrop }}>
         <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-          <Surface mode="flat" style={styles.panel}>
+          <Surface mode="flat" style={[styles.panel, { borderColor: colors.outlineVariant }]}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text variant="section">{title}</Text>
               {children}
@@ -32,6 +32,6 @@ export function Sheet({ title, onClose, children }) {
 
 const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: "center", justifyContent: "center", padding: GUTTER },
-  panel: { width: "100%", maxWidth: 440, maxHeight: "100%", borderRadius: RADIUS.card },
+  panel: { width: "100%", maxWidth: 440, maxHeight: "100%", borderWidth: 1, borderRadius: RADIUS.card },
   content: { padding: 20, gap: 12 },
 });

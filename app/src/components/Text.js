@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 import { useColors } from "@/context/AppearanceContext";
-import { TYPE } from "@/theme/fonts";
+import { MAX_TEXT_SCALE, TYPE } from "@/theme/fonts";
 
 const MUTED = ["secondary", "caption"];
 const HEADING_LEVELS = { title: 1, section: 2 };
@@ -12,6 +12,7 @@ export function Text({ variant = "body", color = MUTED.includes(variant) ? "onSu
   return (
     <NativeText
       {...(level && { role: "heading", "aria-level": level })}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE[variant] ?? MAX_TEXT_SCALE.body}
       style={[TYPE[variant], { color: colors[color], flexShrink: 1 }, center && { textAlign: "center" }, style]}
       {...rest}
     />

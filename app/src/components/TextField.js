@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 import { useColors, useWording } from "@/context/AppearanceContext";
+import { MAX_TEXT_SCALE } from "@/theme/fonts";
 import { Field, useInputStyle } from "./Field";
 
 /**
@@ -19,6 +20,7 @@ export function TextField({ label, hideLabel, hint, error, limit, value, multili
         aria-invalid={Boolean(problem)}
         value={value}
         multiline={multiline}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.body}
         placeholderTextColor={colors.onSurfaceVariant}
         style={[useInputStyle(problem), multiline && { minHeight: 96, paddingVertical: 12, textAlignVertical: "top" }, style]}
         {...rest}

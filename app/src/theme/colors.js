@@ -70,3 +70,6 @@ export const DARK_COLORS = palette(DARK, LIGHT, ["#162A2F", "#192E33", "#1C3338"
 /** Mood 1 to 5, and the ink on them. The same in both themes. */
 export const MOOD_COLORS = ["#F3B9B0", "#F9DCD7", "#F9E1A7", "#BBE7C6", "#9ADAAA"];
 export const MOOD_INK = "#093F43";
+
+/** The drawn ring, also the same in both themes. */
+export const RING_COLORS = { band: "#84BECD", rim: "#FAFDFD", inside: "#3D6874" };

@@ -20,3 +20,6 @@ export const TYPE = {
   label: { fontFamily: FONT.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT.regular, fontSize: 12, lineHeight: 16 },
 };
+
+/** How far a phone's text size setting enlarges type. As in both systems' own styles, what is already large grows less. */
+export const MAX_TEXT_SCALE = { figure: 1.3, title: 1.4, section: 1.4, cardTitle: 1.6, button: 1.5, body: 2 };

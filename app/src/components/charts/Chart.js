@@ -30,7 +30,9 @@ export function Chart({ title, summary, x, y, legend = [], height = 220, childre
 
   return (
     <Card style={{ padding: 12 }}>
-      <Text variant="cardTitle">{title}</Text>
+      <Text variant="cardTitle" role="heading" aria-level={2}>
+        {title}
+      </Text>
       <View
         accessible
         role="img"

@@ -3,14 +3,30 @@ import { useWording } from "@/context/AppearanceContext";
 import { curveExtent, curvePath, timeTicks, valueAxis } from "@/entities/chartGeometry";
 import { Chart } from "./Chart";
 import { Events, eventsLegend, eventsSummary } from "./Events";
-import { CurveLine } from "./marks";
+import { CurveArea, CurveLine } from "./marks";
 
 /** Curves are thinned to this many columns, about one for each point of a phone's width. */
 export const CURVE_COLUMNS = 300;
 
 export const STRESS_AXIS = { ticks: [0, 25, 50, 75, 100], digits: 0 };
 
-export const clockAxis = (from, to, format) => ({ from, to, ticks: timeTicks(from, to, 5).map((value) => ({ value, label: format.time(value) })) });
+export const clockAxis = (from, to, format) => ({ from, to, ticks: timeTicks(from, to, 6).map((value) => ({ value, label: format.time(value) })) });
+
+/** Spans a fifth of the level at least, so that a calm signal looks calm. */
+function edaAxis({ low, high }) {
+  const margin = Math.max(0, high / 5 - (high - low)) / 2;
+  return valueAxis(Math.max(0, low - margin), high + margin);
+}
+
+function Curve({ curve, plot: { xOf, yOf, bottom }, color }) {
+  const lines = curve.map((segment) => curvePath([segment], xOf, yOf));
+  return (
+    <G>
+      <CurveArea d={lines.map((line, index) => `${line}V${bottom}H${xOf(curve[index][0].ts)}z`).join("")} color={color} />
+      <CurveLine d={lines.join("")} color={color} />
+    </G>
+  );
+}
 
 /** The `measure` "eda" or "stress" over time. `events` is `{ peaks, moods }`. `x` replaces the clock from `from` to `to`. */
 export function CurveChart({ title, measure, curve, from, to, x, events, height }) {
@@ -18,7 +34,7 @@ export function CurveChart({ title, measure, curve, from, to, x, events, height 
   const extent = curveExtent(curve);
   const isEda = measure === "eda";
   const color = isEda ? "primary" : "tertiary";
-  const axis = isEda ? valueAxis(extent?.low ?? 0, extent?.high ?? 4) : STRESS_AXIS;
+  const axis = isEda ? edaAxis(extent ?? { low: 0, high: 4 }) : STRESS_AXIS;
   const shown = (value) => format.number(value, isEda ? 2 : 0);
   const range = extent ? t(`charts.${measure}.range`, { low: shown(extent.low), high: shown(extent.high) }) : t("charts.noValues");
 
@@ -26,14 +42,14 @@ export function CurveChart({ title, measure, curve, from, to, x, events, height 
     <Chart
       title={title}
       height={height}
-      summary={events ? `${range} ${eventsSummary(t, events)}` : range}
+      summary={events ? `${range}\n${eventsSummary(t, events)}` : range}
       x={x ?? clockAxis(from, to, format)}
       y={{ ...axis, unit: t(`charts.${measure}.unit`) }}
       legend={[{ label: t(`charts.${measure}.legend`), mark: <CurveLine color={color} /> }, ...(events ? eventsLegend(t) : [])]}
     >
       {(plot) => (
         <G>
-          <CurveLine d={curvePath(curve, plot.xOf, plot.yOf)} color={color} />
+          <Curve curve={curve} plot={plot} color={color} />
           {events && <Events plot={plot} {...events} />}
         </G>
       )}

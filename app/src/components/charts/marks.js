@@ -7,6 +7,11 @@ export function CurveLine({ d = "M1 8H15", color = "primary" }) {
   return <Path testID="curve" d={d} fill="none" stroke={useColors()[color]} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round" />;
 }
 
+/** A tint below a curve. `d` is closed along the plot's bottom. */
+export function CurveArea({ d, color }) {
+  return <Path d={d} fill={useColors()[color]} fillOpacity={0.14} />;
+}
+
 /** Never flatter than 2 points, so that a small value differs from a gap. */
 export function Bar({ x = 8, width = 10, top = 2, bottom = 14, color = "primary" }) {
   const height = Math.max(2, bottom - top);
