@@ -9,11 +9,17 @@ export async function pairRing(app) {
 
 export const gauge = ({ page, t }) => page.getByRole("img", { name: t("live.stress") });
 
+/** The button ignores a press that follows the last one as closely as a double tap. */
+const toggleRecording = (app, pressed, next) =>
+  expect(async () => {
+    if (await app.button(pressed).isVisible()) await app.button(pressed).click({ timeout: 5000 });
+    await expect(app.button(next)).toBeVisible({ timeout: 2000 });
+  }).toPass({ timeout: 30_000 });
+
 export async function startRecording(app) {
   await app.openTab("Live");
   await expect(gauge(app)).toHaveAccessibleName(/\d µS/);
-  await app.button("live.start").click();
-  await expect(app.button("live.stop")).toBeVisible();
+  await toggleRecording(app, "live.start", "live.stop");
 }
 
 /** Resolves once the running recording's stopwatch shows `seconds` or more. */
@@ -25,10 +31,7 @@ export async function recordFor(app, seconds) {
   await expect.poll(elapsed, { timeout: 15_000 + 1000 * seconds }).toBeGreaterThanOrEqual(seconds);
 }
 
-export async function stopRecording(app) {
-  await app.button("live.stop").click();
-  await expect(app.button("live.start")).toBeVisible();
-}
+export const stopRecording = (app) => toggleRecording(app, "live.stop", "live.start");
 
 /** Flips one of the simulator's switches: powered, worn, bluetoothOn or permitted. */
 export async function flipSimulator(app, name) {

@@ -26,7 +26,7 @@ export const TABS = [
   { name: "Live", component: LiveScreen, icon: "pulse", needsRing: true },
   { name: "Analysis", component: AnalysisScreen, icon: "chart-box-outline", needsRing: true },
   { name: "Feedback", component: FeedbackScreen, icon: "forum-outline" },
-  { name: "Devices", component: DevicesScreen, icon: "ring", needsRing: true },
+  { name: "Devices", component: DevicesScreen, icon: "circle-double", needsRing: true },
   { name: "Settings", component: SettingsScreen, icon: "cog-outline" },
 ];
 

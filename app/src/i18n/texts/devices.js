@@ -1,6 +1,7 @@
 export default {
   en: {
     scan: "Scan",
+    scanAgain: "Scan for another ring",
     stopScan: "Stop scan",
     scanning: "Looking for rings…",
     nonePaired: "No ring paired yet",
@@ -42,6 +43,7 @@ export default {
   },
   de: {
     scan: "Suchen",
+    scanAgain: "Anderen Ring suchen",
     stopScan: "Suche beenden",
     scanning: "Ringe werden gesucht …",
     nonePaired: "Noch kein Ring gekoppelt",

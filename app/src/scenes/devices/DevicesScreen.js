@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
+import { RingPicture } from "@/components/RingPicture";
 import { Screen } from "@/components/Screen";
 import { SimulatorAction } from "@/components/Simulator";
 import { Text } from "@/components/Text";
@@ -41,20 +42,23 @@ export function DevicesScreen({ navigation }) {
       <RadioNotice radio={radio} />
       {error && <Notice tone="error" text={t(`devices.errors.${error}`, { defaultValue: t("devices.errors.connect-failed") })} />}
       {device && <PairedRing device={device} link={link} onConnect={connect} />}
-      {scanning ? (
-        <Button kind="outlined" busy label={t("devices.stopScan")} onPress={ring.stopScan} />
-      ) : (
-        <Button kind={device ? "outlined" : "filled"} icon="bluetooth" label={t("devices.scan")} onPress={scan} />
-      )}
-      {others.length > 0 && <FoundRings rings={others} connectingId={connectingId} onConnect={connect} />}
-      {nothingFound ? (
+      {nothingFound && (
         <EmptyState
-          icon="ring"
+          picture={<RingPicture />}
           title={t(`devices.${scanning ? "scanning" : device ? "noOther" : scanned ? "noneFound" : "nonePaired"}`)}
           text={t("devices.firstPairing")}
         />
+      )}
+      {scanning ? (
+        <Button kind="outlined" busy label={t("devices.stopScan")} onPress={ring.stopScan} />
       ) : (
-        others.length > 0 && <Text variant="secondary">{t("devices.firstPairing")}</Text>
+        <Button kind={device ? "text" : "filled"} icon="bluetooth" label={t(device ? "devices.scanAgain" : "devices.scan")} onPress={scan} />
+      )}
+      {others.length > 0 && (
+        <>
+          <FoundRings rings={others} connectingId={connectingId} onConnect={connect} />
+          <Text variant="secondary">{t("devices.firstPairing")}</Text>
+        </>
       )}
     </Screen>
   );

@@ -16,7 +16,7 @@ export function FoundRings({ rings, connectingId, onConnect }) {
     <RowGroup title={t("devices.found")}>
       {rings.map((ring) =>
         ring.supported ? (
-          <LinkRow key={ring.id} icon="ring" title={ring.name} description={describe(ring)} onPress={() => onConnect(ring.id)} />
+          <LinkRow key={ring.id} icon="circle-double" title={ring.name} description={describe(ring)} onPress={() => onConnect(ring.id)} />
         ) : (
           <InfoRow key={ring.id} icon="cancel" title={ring.name} description={t("devices.notSupported")} />
         ),

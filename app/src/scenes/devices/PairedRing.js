@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
+import { RingPicture } from "@/components/RingPicture";
 import { Fill, Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
@@ -31,7 +31,7 @@ export function PairedRing({ device, link, onConnect }) {
   return (
     <Card gap={12}>
       <Row gap={12}>
-        <Icon name="ring" size={32} />
+        <RingPicture size={72} />
         <Fill gap={4} style={{ alignItems: "flex-start" }}>
           <Text variant="cardTitle">{device.name}</Text>
           <Tag tone={LINK_TONES[link]} label={t(`devices.link.${link}`)} />

@@ -1,6 +1,9 @@
 import { useCallback } from "react";
 import { Card } from "@/components/Card";
 import { CURVE_COLUMNS, CurveChart } from "@/components/charts/CurveChart";
+import { Icon } from "@/components/Icon";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { useTicking } from "@/hooks/useTicking";
@@ -9,7 +12,17 @@ import { StressGauge } from "./StressGauge";
 
 const REDRAW_MS = 500;
 
-/** The part of Live that redraws. `children` go between its buttons and its chart. */
+function Stopwatch({ session, now }) {
+  const { t, format } = useWording();
+  return (
+    <Row gap={6} style={{ justifyContent: "center", marginTop: 4 }}>
+      <Icon name="record" size={14} color="error" />
+      <Text variant="secondary">{t("live.running", { elapsed: format.elapsed(now - session.startedAt), rate: session.samplingRateHz })}</Text>
+    </Row>
+  );
+}
+
+/** The part of Live that redraws. `children` go below the record button. */
 export function LiveReadings({ status, session, children }) {
   const { t } = useWording();
   const { recorder } = useServices();
@@ -21,8 +34,11 @@ export function LiveReadings({ status, session, children }) {
     <>
       <Card gap={16}>
         <StressGauge level={current.stressLevel} edaMicroS={current.edaMicroS} />
-        <RecordButton session={session} now={view.now} canStart={!["connecting", "reconnecting"].includes(status)} />
-        {children}
+        <Stack gap={8}>
+          <RecordButton recording={Boolean(session)} canStart={!["connecting", "reconnecting"].includes(status)} />
+          {children}
+          {session && <Stopwatch session={session} now={view.now} />}
+        </Stack>
       </Card>
       <CurveChart title={t("live.lastMinutes")} measure="eda" curve={view.curve} from={view.from} to={view.to} />
     </>

@@ -2,6 +2,7 @@ import { Button } from "@/components/Button";
 import { ConsentNeeded } from "@/components/ConsentNeeded";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
+import { RingPicture } from "@/components/RingPicture";
 import { Screen } from "@/components/Screen";
 import { SimulatorAction } from "@/components/Simulator";
 import { Text } from "@/components/Text";
@@ -27,7 +28,7 @@ export function LiveScreen({ navigation }) {
         <ConsentNeeded />
       ) : status === "no-ring" && !session ? (
         <>
-          <EmptyState icon="ring" title={t("live.noRing")} text={t("live.noRingText")} action={toDevices} />
+          <EmptyState picture={<RingPicture />} title={t("live.noRing")} text={t("live.noRingText")} action={toDevices} />
           {logMood}
         </>
       ) : (

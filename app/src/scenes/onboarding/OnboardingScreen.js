@@ -1,8 +1,9 @@
 import { useState } from "react";
+import { Platform } from "react-native";
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { OptionTiles } from "@/components/Options";
 import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
@@ -10,9 +11,25 @@ import { useAction } from "@/hooks/useAction";
 import { useAppearanceChoices } from "@/hooks/useAppearanceChoices";
 import { useBackButton } from "@/platform/useBackButton";
 import { ConsentText } from "./ConsentText";
+import { BluetoothPicture, WelcomePicture } from "./Pictures";
 import { StepHeader } from "./StepHeader";
 
 const STEPS = ["language", "theme", "consent", "bluetooth"];
+
+function Explanation({ picture, title, text, children }) {
+  return (
+    <Stack gap={8} style={{ marginTop: 16 }}>
+      {picture}
+      <Text variant="section" center>
+        {title}
+      </Text>
+      <Text color="onSurfaceVariant" center>
+        {text}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
 
 export function OnboardingScreen() {
   const { t, language } = useWording();
@@ -52,11 +69,19 @@ export function OnboardingScreen() {
         <Button key={button.label} {...button} />
       ))}
     >
-      {step === "language" && <Text>{t("onboarding.welcome")}</Text>}
       {choices[step] && <OptionTiles {...choices[step]} />}
+      {step === "language" && <Explanation picture={<WelcomePicture />} title={t("onboarding.welcomeTitle")} text={t("onboarding.welcome")} />}
       {step === "theme" && <Text variant="secondary">{t("settings.dynamicHint")}</Text>}
       {step === "consent" && <ConsentText />}
-      {step === "bluetooth" && <EmptyState icon="bluetooth" title={t("onboarding.bluetoothWhy")} text={t("onboarding.bluetoothLocation")} />}
+      {step === "bluetooth" && (
+        <Explanation picture={<BluetoothPicture />} title={t("onboarding.bluetoothTitle")} text={t("onboarding.bluetoothWhy")}>
+          {Platform.OS === "android" && (
+            <Text variant="secondary" center>
+              {t("onboarding.bluetoothLocation")}
+            </Text>
+          )}
+        </Explanation>
+      )}
     </Screen>
   );
 }

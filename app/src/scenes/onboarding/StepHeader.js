@@ -27,7 +27,7 @@ export function StepHeader({ step, total, question, onBack }) {
           </View>
           <Text variant="label" color="onBand">{`${step}/${total}`}</Text>
         </Row>
-        <Text variant="title" color="onBand" maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color="onBand" maxFontSizeMultiplier={1.2}>
           {question}
         </Text>
       </Stack>
