@@ -1,11 +1,11 @@
-import { useState } from "react";
-import { ACTIVITIES, MAX_BACKDATE_MS, MAX_NOTE_LENGTH, PLACES } from "@els/core/mood/schema";
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { ACTIVITIES, MAX_BACKDATE_MS, MAX_NOTE_LENGTH, moodSchema, PLACES } from "@els/core/mood/schema";
 import { Button } from "@/components/Button";
 import { DateTimeField } from "@/components/DateTimeField";
 import { Field } from "@/components/Field";
-import { Icon } from "@/components/Icon";
 import { MoodFace } from "@/components/MoodFace";
-import { OptionChips } from "@/components/Options";
+import { OptionGrid } from "@/components/Options";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
@@ -14,11 +14,22 @@ import { usePrompts } from "@/context/PromptContext";
 import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { ArousalWave } from "./ArousalWave";
 import { ScaleSlider } from "./ScaleSlider";
 
 // Activity and place start unchosen: a default would end up in the study's data.
 const BLANK = { valence: 3, arousal: 3, activity: null, place: null, note: "" };
-const AROUSAL_ICONS = ["sleep", "speedometer-slow", "speedometer-medium", "speedometer", "lightning-bolt-outline"];
+const ICONS = {
+  lecture: "human-male-board",
+  "self-study": "book-open-variant-outline",
+  "group-work": "account-group-outline",
+  exam: "file-document-edit-outline",
+  break: "coffee-outline",
+  home: "home-outline",
+  campus: "school-outline",
+  transit: "train",
+  other: "dots-horizontal",
+};
 
 /** Edits `saved`, or makes a new entry. With `canBackdate` that has a time field; untouched, it means now. */
 export function MoodForm({ saved, canBackdate }) {
@@ -29,6 +40,8 @@ export function MoodForm({ saved, canBackdate }) {
   const [changes, setChanges] = useState({});
   const [errors, setErrors] = useState({});
   const leave = useLeaveGuard(Object.keys(changes).length > 0);
+  const scroller = useRef(null);
+  const tops = useRef({ ts: 0 });
   const mood = { ...(saved ?? BLANK), ...changes };
 
   const setter = (name) => (value) => {
@@ -38,16 +51,11 @@ export function MoodForm({ saved, canBackdate }) {
 
   const [save, saving] = useAction(async () => {
     const age = clock.now() - changes.ts;
-    const found = {
-      ts: (age < 0 || age > MAX_BACKDATE_MS) && t("mood.whenError"),
-      activity: !mood.activity && t("mood.activityError"),
-      place: !mood.place && t("mood.placeError"),
-      note: mood.note.length > MAX_NOTE_LENGTH && t("mood.noteError", { limit: MAX_NOTE_LENGTH }),
-    };
+    const faulty = moodSchema.safeParse(mood).error?.issues.map(({ path }) => path[0]) ?? [];
+    if (age < 0 || age > MAX_BACKDATE_MS) faulty.unshift("ts");
+    const found = Object.fromEntries(faulty.map((name) => [name, t(`mood.errors.${name}`, { limit: MAX_NOTE_LENGTH })]));
     setErrors(found);
-    // The field at fault may be scrolled out of sight.
-    const first = Object.values(found).find(Boolean);
-    if (first) return notify(first);
+    if (faulty.length > 0) return scroller.current.scrollTo({ y: tops.current[faulty[0]] });
     await journal.saveMood(mood);
     notify(t("mood.saved"));
     leave();
@@ -59,19 +67,28 @@ export function MoodForm({ saved, canBackdate }) {
     leave();
   });
 
-  const choice = (name, values) => (
-    <Field label={t(`mood.${name}`)} error={errors[name]}>
-      <OptionChips
-        label={t(`mood.${name}`)}
-        options={values.map((value) => ({ value, label: t(`mood.${name}Names.${value}`) }))}
-        value={mood[name]}
-        onChange={setter(name)}
-      />
-    </Field>
-  );
+  /** Notes where a field is, so that a save can scroll to its error. */
+  const placed = (name, field) => <View onLayout={({ nativeEvent }) => (tops.current[name] = nativeEvent.layout.y)}>{field}</View>;
+  const choice = (name, values, columns) =>
+    placed(
+      name,
+      <Field label={t(`mood.${name}`)} error={errors[name]}>
+        <OptionGrid
+          label={t(`mood.${name}`)}
+          options={values.map((value) => ({ value, icon: ICONS[value], label: t(`mood.${name}Names.${value}`) }))}
+          columns={columns}
+          value={mood[name]}
+          onChange={setter(name)}
+        />
+      </Field>,
+    );
 
   return (
-    <Screen title={t(saved ? "mood.entry" : "mood.log")} footer={<Button label={t("common.save")} busy={saving} onPress={save} />}>
+    <Screen
+      scrollRef={scroller}
+      title={t(saved ? "mood.entry" : "mood.log")}
+      footer={<Button label={t("common.save")} busy={saving} onPress={save} />}
+    >
       {saved && <Text variant="strong">{format.dateTime(saved.ts)}</Text>}
       {canBackdate && (
         <DateTimeField
@@ -84,16 +101,24 @@ export function MoodForm({ saved, canBackdate }) {
           onChange={setter("ts")}
         />
       )}
-      <ScaleSlider scale="valence" value={mood.valence} onChange={setter("valence")} picture={<MoodFace valence={mood.valence} size={48} />} />
+      <ScaleSlider
+        scale="valence"
+        value={mood.valence}
+        onChange={setter("valence")}
+        drawLevel={(level, size) => <MoodFace valence={level} size={size} />}
+      />
       <ScaleSlider
         scale="arousal"
         value={mood.arousal}
         onChange={setter("arousal")}
-        picture={<Icon name={AROUSAL_ICONS[mood.arousal - 1]} size={44} />}
+        drawLevel={(level, size) => <ArousalWave arousal={level} size={size} />}
       />
-      {choice("activity", ACTIVITIES)}
-      {choice("place", PLACES)}
-      <TextField multiline label={t("mood.note")} limit={MAX_NOTE_LENGTH} value={mood.note} onChangeText={setter("note")} />
+      {choice("activity", ACTIVITIES, 3)}
+      {choice("place", PLACES, 4)}
+      {placed(
+        "note",
+        <TextField multiline label={t("mood.note")} limit={MAX_NOTE_LENGTH} error={errors.note} value={mood.note} onChangeText={setter("note")} />,
+      )}
       {saved && <Button kind="text" tone="error" label={t("mood.delete")} onPress={remove} />}
     </Screen>
   );
