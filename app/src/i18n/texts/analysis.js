@@ -39,7 +39,7 @@ export default {
     empty: "Keine Daten für diesen Zeitraum.",
     emptyText: "Zeichnen Sie unter „Live“ auf, tragen Sie mit dem Plus eine Stimmung ein oder wählen Sie ein anderes Datum.",
     recorded: "Aufgezeichnet",
-    meanStress: "Ø Stress",
+    meanStress: "Ø\u00a0Stress",
     peaks: "Spitzen",
     byHour: "Hautleitfähigkeit je Stunde",
     hourlyMean: "Stundenmittel",

@@ -5,9 +5,11 @@ import { Events, eventsLegend, eventsSummary } from "@/components/charts/Events"
 import { Bar } from "@/components/charts/marks";
 import { useWording } from "@/context/AppearanceContext";
 import { valueAxis } from "@/entities/chartGeometry";
+import { hoursInView } from "./hoursInView";
 
 export function DayChart({ day }) {
   const { t, format } = useWording();
+  const view = hoursInView(day);
   const hours = day.hours.filter((hour) => hour.meanEda !== null);
   const highest = hours.reduce((best, hour) => (hour.meanEda > best.meanEda ? hour : best), hours[0]);
   const edaSummary = highest
@@ -17,8 +19,8 @@ export function DayChart({ day }) {
   return (
     <Chart
       title={t("analysis.byHour")}
-      summary={`${edaSummary} ${eventsSummary(t, day)}`}
-      x={clockAxis(day.from, day.to, format)}
+      summary={`${edaSummary}\n${eventsSummary(t, day)}`}
+      x={clockAxis(view.from, view.to, format)}
       y={{ ...valueAxis(0, highest?.meanEda ?? 4), unit: t("charts.eda.unit") }}
       legend={[{ label: t("analysis.hourlyMean"), mark: <Bar /> }, ...eventsLegend(t)]}
     >

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Loaded } from "@/components/Loaded";
 import { LinkRow, RowGroup } from "@/components/Rows";
+import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
@@ -26,21 +27,24 @@ function SessionList({ sessions }) {
           title={sessionSpan(wording, session)}
           description={`${format.duration(session.recordedMinutes)} · ${t("analysis.meanStress")} ${format.number(session.meanStress)}`}
           onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
-        >
-          {session.note ? (
-            <Text variant="secondary" numberOfLines={2}>
-              {session.note}
-            </Text>
-          ) : null}
-          <SessionTags session={session} />
-        </LinkRow>
+          details={
+            <Stack gap={6} style={{ marginTop: 4 }}>
+              {session.note ? (
+                <Text variant="secondary" color="onSurface" numberOfLines={2}>
+                  {session.note}
+                </Text>
+              ) : null}
+              <SessionTags session={session} />
+            </Stack>
+          }
+        />
       ))}
     </RowGroup>
   );
 }
 
 export function DayView({ date }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { journal } = useServices();
   const query = useStored(["sessions", "mood"], ["day", date], () => journal.day(date));
 
@@ -51,7 +55,6 @@ export function DayView({ date }) {
           <NoData />
         ) : (
           <>
-            <Text variant="section">{format.date(date)}</Text>
             <Figures {...day} />
             <DayChart day={day} />
             <SessionList sessions={day.sessions} />

@@ -1,7 +1,9 @@
+import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
+import { TYPE } from "@/theme/fonts";
 
 /** The totals of a day, a week or a session. */
 export function Figures({ recordedMinutes, meanStress, peaks }) {
@@ -13,20 +15,17 @@ export function Figures({ recordedMinutes, meanStress, peaks }) {
   ];
 
   return (
-    <Row wrap style={{ alignItems: "stretch" }}>
-      {figures.map(([label, value]) => (
-        <Card
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          gap={0}
-          style={{ flexGrow: 1, paddingHorizontal: 12, paddingVertical: 10 }}
-        >
-          <Text variant="caption">{label}</Text>
-          <Text variant="cardTitle">{value}</Text>
-        </Card>
-      ))}
-    </Row>
+    <Card style={{ padding: 12 }}>
+      <Row wrap gap={12}>
+        {figures.map(([label, value]) => (
+          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={{ flexGrow: 1, alignItems: "center" }}>
+            <Text variant="cardTitle" style={TYPE.section}>
+              {value}
+            </Text>
+            <Text variant="caption">{label}</Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
   );
 }

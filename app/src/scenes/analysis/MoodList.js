@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { MoodFace } from "@/components/MoodFace";
 import { LinkRow, RowGroup } from "@/components/Rows";
-import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { SyncTag } from "./SyncTag";
@@ -22,12 +21,17 @@ export function MoodList({ moods }) {
             .map((key) => t(`mood.${key}`))
             .join(" · ")}
           onPress={() => navigation.navigate("MoodEntry", { moodId: mood.id })}
-        >
-          {mood.note ? <Text variant="secondary">{mood.note}</Text> : null}
-          <Row>
-            <SyncTag state={mood.syncState} />
-          </Row>
-        </LinkRow>
+          details={
+            <>
+              {mood.note ? (
+                <Text variant="secondary" color="onSurface">
+                  {mood.note}
+                </Text>
+              ) : null}
+              <SyncTag state={mood.syncState} style={{ alignSelf: "flex-start", marginTop: 4 }} />
+            </>
+          }
+        />
       ))}
     </RowGroup>
   );

@@ -14,7 +14,7 @@ export function SessionNote({ session, note, onChange }) {
   const { journal } = useServices();
   const [save, saving] = useAction(async () => {
     await journal.setSessionNote(session.id, note);
-    onChange(null);
+    onChange((typed) => (typed === note ? null : typed));
     notify(t("analysis.noteSaved"));
   });
 

@@ -1,5 +1,5 @@
 import { STRESS_AXIS } from "@/components/charts/CurveChart";
-import { Bar, MoodDot } from "@/components/charts/marks";
+import { Bar, CurveLine, MoodDot } from "@/components/charts/marks";
 import { Loaded } from "@/components/Loaded";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
@@ -10,8 +10,14 @@ import { Figures } from "./Figures";
 import { NoData } from "./NoData";
 import { WeekChart } from "./WeekChart";
 
-const drawBar = (color, { key, x, y, bottom }) => <Bar key={key} x={x} width={20} top={y} bottom={bottom} color={color} />;
-const drawDot = ({ key, x, y, value }) => <MoodDot key={key} x={x} y={y} valence={value} />;
+const drawBars = (color) => (points, bottom) =>
+  points.map(({ index, x, y }) => <Bar key={index} x={x} width={20} top={y} bottom={bottom} color={color} />);
+
+/** The line joins only days that follow each other. */
+const drawMoods = (points) => [
+  <CurveLine key="line" d={points.map(({ index, x, y }, nth) => `${points[nth - 1]?.index === index - 1 ? "L" : "M"}${x} ${y}`).join("")} />,
+  ...points.map(({ index, x, y, value }) => <MoodDot key={index} x={x} y={y} valence={value} />),
+];
 
 function Week({ week }) {
   const { t, format } = useWording();
@@ -20,14 +26,13 @@ function Week({ week }) {
 
   return (
     <>
-      <Text variant="section">{`${format.shortDate(days[0].date)} – ${format.shortDate(days.at(-1).date)}`}</Text>
       <Figures {...week} />
       <WeekChart
         title={t("analysis.stressByDay")}
         days={days}
         valueOf={(day) => day.meanStress}
         axis={{ ...STRESS_AXIS, unit: t("charts.stress.unit") }}
-        mark={(point) => drawBar("tertiary", point)}
+        draw={drawBars("tertiary")}
         describe={format.number}
       />
       <WeekChart
@@ -35,7 +40,7 @@ function Week({ week }) {
         days={days}
         valueOf={(day) => day.recordedMinutes || null}
         axis={{ ...valueAxis(0, Math.max(4, ...days.map((day) => day.recordedMinutes))), unit: t("analysis.minutesUnit") }}
-        mark={(point) => drawBar("primary", point)}
+        draw={drawBars("primary")}
         describe={format.duration}
       />
       <WeekChart
@@ -43,7 +48,7 @@ function Week({ week }) {
         days={days}
         valueOf={(day) => day.meanValence}
         axis={{ ticks: [1, 2, 3, 4, 5], digits: 0, unit: t("analysis.valenceUnit") }}
-        mark={drawDot}
+        draw={drawMoods}
         describe={(value) => format.number(value, 1)}
       />
       <Text variant="caption">{t("charts.disclaimer")}</Text>
