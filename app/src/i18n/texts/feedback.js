@@ -209,7 +209,7 @@ export default {
       submit: "Lösung abgeben",
       resubmit: "Neue Version abgeben",
       received: "Eingegangen: %{when}",
-      receivedLate: "Verspätet eingegangen: %{when}",
+      receivedLate: "Verspätet eingegangen:\n%{when}",
       due: "Frist: %{when}.",
       firstReceived: "Zuerst eingegangen: %{when}, danach bearbeitet.",
       written: "Geschrieben: %{when}, laut Uhr des Geräts.",

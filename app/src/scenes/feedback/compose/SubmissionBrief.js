@@ -31,6 +31,7 @@ export function SubmissionBrief({ place: { courseId, parentId }, edited, now }) 
             compact
             kind="text"
             icon={showsTask ? "chevron-up" : "chevron-down"}
+            style={{ marginLeft: -12, marginVertical: -8 }}
             aria-expanded={showsTask}
             label={t(showsTask ? "compose.brief.hideTask" : "compose.brief.showTask")}
             onPress={() => setShowsTask(!showsTask)}

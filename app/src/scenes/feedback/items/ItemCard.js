@@ -45,7 +45,7 @@ function Content({ item, preview, showParent, terms, lead }) {
       {tagsFirst ? <ItemTags item={item} /> : null}
       {lead ? <View style={styles.lead}>{lead}</View> : null}
       {text ? <Highlighted selectable={whole} numberOfLines={whole ? undefined : PREVIEW_LINES[item.kind]} text={text} terms={terms} /> : null}
-      {tagsFirst ? null : <ItemTags item={item} />}
+      {tagsFirst ? null : <ItemTags item={item} besideReceipt={Boolean(lead)} />}
     </>
   );
 }
@@ -53,9 +53,9 @@ function Content({ item, preview, showParent, terms, lead }) {
 /**
  * Any ITEM, with its menu, "me too" and delivery. A `preview` is cut to a few lines, and opens the item when tapped.
  * `showParent` and `showQuote` say what it refers to, `terms` are marked, and `onReply(item)` adds a button.
- * `lead` goes above the text, and `children` below it.
+ * `lead` goes above the text, `children` below it, and `foot` beside the reply button.
  */
-export const ItemCard = memo(function ItemCard({ item, preview, showParent = preview, showQuote = true, terms, onReply, lead, children }) {
+export const ItemCard = memo(function ItemCard({ item, preview, showParent = preview, showQuote = true, terms, onReply, lead, foot, children }) {
   const navigation = useNavigation();
   const colors = useColors();
   const role = useCourseRole(item.courseId);
@@ -83,7 +83,11 @@ export const ItemCard = memo(function ItemCard({ item, preview, showParent = pre
           {failed ? <Refusal item={item} onEdit={edit} /> : null}
         </Stack>
       ) : null}
-      {item.deleted ? null : <Reactions item={item} role={role} onReply={!failed && reply} onRead={read} counted={!onReply} />}
+      {item.deleted ? null : (
+        <Reactions item={item} role={role} onReply={!failed && reply} onRead={read} counted={!onReply}>
+          {foot}
+        </Reactions>
+      )}
       {editor}
     </Card>
   );

@@ -17,7 +17,7 @@ function useSubmitted({ courseId, id, kind }) {
   return useFeedback("thread", [courseId, OWN_WORK], { enabled, select, staleTime: Infinity }).data;
 }
 
-function tagsOf(item, submitted, { t, format, moment, now }) {
+function tagsOf(item, { submitted, besideReceipt }, { t, format, moment, now }) {
   const tag = (key, icon, tone, values) => ({ label: t(`feedback.tags.${key}`, values), icon, tone });
   const dueAt = item.kind === "assignment" && (item.effectiveDueAt ?? item.dueAt);
   const extended = dueAt && Date.parse(dueAt) > Date.parse(item.dueAt);
@@ -28,15 +28,20 @@ function tagsOf(item, submitted, { t, format, moment, now }) {
     item.lectureDate && tag("lecture", "calendar-outline", "neutral", { date: format.date(item.lectureDate) }),
     item.durationMs && { label: format.duration(item.durationMs / 60_000), icon: "timer-outline" },
     item.version > 1 && tag("version", "history", "neutral", { version: item.version }),
-    item.late && tag("late", "clock-alert-outline", "warning"),
+    item.late && !besideReceipt && tag("late", "clock-alert-outline", "warning"),
     item.visibility !== "course" && tag(item.visibility, AUDIENCE_ICONS[item.visibility]),
     item.hidden && tag("hidden", "eye-off-outline", "warning"),
     item.answered && tag("answered", "check-circle-outline", "success"),
   ].filter(Boolean);
 }
 
-export function ItemTags({ item }) {
-  const tags = tagsOf(item, useSubmitted(item), { ...useWording(), moment: useMoment(), now: useServices().clock.now() });
+/** A receipt says "late" by itself. */
+export function ItemTags({ item, besideReceipt }) {
+  const tags = tagsOf(
+    item,
+    { submitted: useSubmitted(item), besideReceipt },
+    { ...useWording(), moment: useMoment(), now: useServices().clock.now() },
+  );
   if (!tags.length) return null;
   return (
     <Row wrap gap={6}>

@@ -7,7 +7,9 @@ import { offersMeToo } from "@/entities/itemRules";
 import { useAction } from "@/hooks/useAction";
 import { DeliveryMark } from "./Delivery";
 
-const TIGHT = { paddingHorizontal: 8 };
+export function FootButton(button) {
+  return <Button compact kind="text" style={{ paddingHorizontal: 8 }} {...button} />;
+}
 
 function MeToo({ item, role }) {
   const { t } = useWording();
@@ -17,11 +19,11 @@ function MeToo({ item, role }) {
 
   if (!offersMeToo(role, item)) return item.meTooCount ? <Tag icon="hand-back-right-outline" label={label} /> : null;
   const icon = item.meToo ? "hand-back-right" : "hand-back-right-outline";
-  return <Button compact kind="text" role="switch" aria-checked={item.meToo} icon={icon} label={label} onPress={toggle} style={TIGHT} />;
+  return <FootButton role="switch" aria-checked={item.meToo} icon={icon} label={label} onPress={toggle} />;
 }
 
 /** The foot of a card: its replies, "me too" and the delivery. `counted` puts the number of replies on the button. */
-export function Reactions({ item, role, onReply, onRead, counted }) {
+export function Reactions({ item, role, onReply, onRead, counted, children }) {
   const { t } = useWording();
   const label =
     counted && item.replyCount
@@ -29,8 +31,9 @@ export function Reactions({ item, role, onReply, onRead, counted }) {
       : t(item.title ? "feedback.item.comment" : "feedback.item.reply");
   return (
     <Row wrap gap={0} style={{ columnGap: 4, paddingLeft: onReply ? 4 : 12, paddingRight: 12, paddingBottom: onReply ? 2 : 10 }}>
-      {onRead ? <Button compact kind="text" icon="book-open-outline" label={t("feedback.item.readShort")} onPress={onRead} style={TIGHT} /> : null}
-      {onReply ? <Button compact kind="text" icon="comment-outline" label={label} onPress={onReply} style={TIGHT} /> : null}
+      {onRead ? <FootButton icon="book-open-outline" label={t("feedback.item.readShort")} onPress={onRead} /> : null}
+      {onReply ? <FootButton icon="comment-outline" label={label} onPress={onReply} /> : null}
+      {children}
       <MeToo item={item} role={role} />
       <Row style={{ marginLeft: "auto", paddingVertical: 4 }}>
         <DeliveryMark item={item} />

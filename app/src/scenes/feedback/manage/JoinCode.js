@@ -9,6 +9,8 @@ import { useServices } from "@/context/ServicesContext";
 import { useAction } from "@/hooks/useAction";
 import { COLUMN } from "@/theme/sizes";
 
+const SHARING_A_ROW = { compact: true, kind: "outlined", style: { flexGrow: 1 } };
+
 export function JoinCode({ course: { id, joinCode } }) {
   const { t } = useWording();
   const { confirm } = usePrompts();
@@ -31,8 +33,8 @@ export function JoinCode({ course: { id, joinCode } }) {
           </Text>
           <Text variant="secondary">{t("teaching.code.use")}</Text>
           <Row wrap>
-            <Button compact kind="outlined" icon="refresh" label={t("teaching.code.renew")} busy={renewing} onPress={renew} />
-            <Button compact kind="outlined" icon="lock-outline" label={t("teaching.code.close")} busy={closing} onPress={close} />
+            <Button {...SHARING_A_ROW} icon="refresh" label={t("teaching.code.renew")} busy={renewing} onPress={renew} />
+            <Button {...SHARING_A_ROW} icon="lock-outline" label={t("teaching.code.close")} busy={closing} onPress={close} />
           </Row>
         </>
       ) : (

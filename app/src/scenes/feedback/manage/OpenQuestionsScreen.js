@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
 import { ColumnList } from "@/components/ColumnList";
 import { EmptyState } from "@/components/EmptyState";
 import { Loaded } from "@/components/Loaded";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { UndoBar } from "@/components/UndoBar";
@@ -17,6 +15,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { courseScreen } from "@/scenes/feedback/courses/CourseGate";
 import { OnceComplete } from "@/scenes/feedback/courses/NotLoaded";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
+import { FootButton } from "@/scenes/feedback/items/Reactions";
 import { ReplyComposer } from "@/scenes/feedback/items/ReplyComposer";
 
 function Question({ question, onAnswer, onMarked }) {
@@ -27,14 +26,16 @@ function Question({ question, onAnswer, onMarked }) {
     onMarked(question);
   }, "errors");
 
+  const foot = (
+    <>
+      <FootButton icon="check" label={t("teaching.questions.markAnswered")} busy={busy} onPress={mark} />
+      {question.replyCount > 0 && <Tag icon="comment-outline" label={t("feedback.item.replies", { count: question.replyCount })} />}
+    </>
+  );
+
   return (
     <View style={{ marginBottom: 8 }}>
-      <ItemCard preview item={question} onReply={onAnswer}>
-        <Row wrap>
-          <Button compact kind="outlined" icon="check" label={t("teaching.questions.markAnswered")} busy={busy} onPress={mark} />
-          {question.replyCount > 0 && <Tag icon="comment-outline" label={t("feedback.item.replies", { count: question.replyCount })} />}
-        </Row>
-      </ItemCard>
+      <ItemCard preview item={question} onReply={onAnswer} foot={foot} />
     </View>
   );
 }
