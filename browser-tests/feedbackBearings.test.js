@@ -48,5 +48,15 @@ test("the browser's Back goes back one screen, keeps a draft, and asks about uns
   await app.confirm("common.discard.confirm");
   await expect(app.page).toHaveURL(/screen=1$/);
   await app.page.goBack();
+  await app.row(TEST_COURSE).click();
+
+  await choose(app, "courses.menu", "courses.manage");
+  await expect(app.page).toHaveURL(/screen=2$/);
+  await app.page.reload();
+  await expect(app.text("courses.title")).toBeVisible();
+  await app.page.goBack();
+  await app.row(TEST_COURSE).click();
+  await expect(app.button("courses.menu")).toBeVisible();
+  await app.page.goBack();
   await expect(app.text("courses.title")).toBeVisible();
 });

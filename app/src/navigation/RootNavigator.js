@@ -5,12 +5,13 @@ import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { hasConsent } from "@/entities/settings";
 import { useSettings } from "@/hooks/useStore";
-import { HISTORY } from "@/platform/history";
+import { historyFrom } from "@/platform/history";
 import { OnboardingScreen } from "@/scenes/onboarding/OnboardingScreen";
 import { STACK_SCREENS } from "./screens";
 import { Tabs } from "./Tabs";
 
 const Stack = createStackNavigator();
+const HISTORY = historyFrom("Tabs");
 
 export function RootNavigator() {
   const { t } = useWording();
