@@ -26,7 +26,7 @@ export function Audience({ value, choices, onChange, role, ancestors }) {
   );
   if (choices.length === 1)
     return (
-      <Row style={{ minHeight: 32 }} gap={6}>
+      <Row style={{ minHeight: 32, paddingVertical: 4 }} gap={6}>
         {line}
       </Row>
     );
@@ -47,7 +47,7 @@ export function Audience({ value, choices, onChange, role, ancestors }) {
       <Touchable
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
-        style={{ flexDirection: "row", alignItems: "center", alignSelf: "flex-start", maxWidth: "100%", gap: 6 }}
+        style={{ flexDirection: "row", alignItems: "center", alignSelf: "flex-start", maxWidth: "100%", gap: 6, paddingVertical: 4 }}
       >
         {line}
         <Icon name="chevron-down" size={18} />

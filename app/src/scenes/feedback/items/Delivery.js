@@ -12,7 +12,6 @@ import { useAction } from "@/hooks/useAction";
 /** "Pending" or "sent", on the user's own items. */
 export function DeliveryMark({ item }) {
   const { t } = useWording();
-  if (!item.mine || item.delivery === "failed") return null;
   if (item.delivery === "pending") return <Tag tone="warning" icon="clock-outline" label={t(`feedback.delivery.pending.${item.unsent}`)} />;
   return (
     <Row gap={2}>

@@ -35,9 +35,11 @@ export function Reactions({ item, role, onReply, onRead, counted, children }) {
       {onReply ? <FootButton icon="comment-outline" label={label} onPress={onReply} /> : null}
       {children}
       <MeToo item={item} role={role} />
-      <Row style={{ marginLeft: "auto", paddingVertical: 4 }}>
-        <DeliveryMark item={item} />
-      </Row>
+      {item.mine && item.delivery !== "failed" ? (
+        <Row style={{ marginLeft: "auto", paddingVertical: 4 }}>
+          <DeliveryMark item={item} />
+        </Row>
+      ) : null}
     </Row>
   );
 }

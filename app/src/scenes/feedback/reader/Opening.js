@@ -20,7 +20,8 @@ export function Opening({ item, passageCount, lacksRecording }) {
   return (
     <Stack gap={8} style={[COLUMN, { padding: GUTTER, paddingBottom: 4 }]}>
       <Text variant="label">{facts.filter(Boolean).join(" · ")}</Text>
-      {item.body ? <Text selectable>{item.body}</Text> : <Text variant="secondary">{t("reader.hint")}</Text>}
+      {item.body ? <Text selectable>{item.body}</Text> : null}
+      <Text variant="secondary">{t("reader.hint")}</Text>
       {lacksRecording && environment.isDemo && item.title === EXAMPLE_LECTURE.title ? (
         <ExampleWeekOffer text={t("reader.stress.offer")} lectureStart={Date.parse(item.startsAt)} />
       ) : null}
