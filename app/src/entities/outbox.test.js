@@ -8,7 +8,7 @@ const queues = fc
     const ids = [];
     return steps.map(({ edits, target, fails }, seq) => {
       const earlier = target === null ? null : (ids[target % ids.length] ?? null);
-      const common = { seq, failure: fails === 0 ? "forbidden" : null };
+      const common = { seq, failure: fails === 0 ? "teachers_only" : null };
       if (edits && earlier) return { ...common, action: "edit", itemId: earlier, parentId: null };
       ids.push(`item ${seq}`);
       return { ...common, action: "create", itemId: `item ${seq}`, parentId: earlier };

@@ -2,7 +2,6 @@
 export const ERROR_STATUS = {
   invalid_request: 400,
   unauthorized: 401,
-  forbidden: 403,
   not_found: 404,
   too_large: 413,
   rate_limited: 429,

@@ -2,7 +2,6 @@ export default {
   en: {
     invalid_request: "The server can't take this as it is. Check the text and try again.",
     unauthorized: "Your sign-in has ended. Please sign in again.",
-    forbidden: "Your account is not allowed to do this.",
     not_found: "The server doesn't know this. The app may need an update.",
     too_large: "This is too large to send. Shorten it or split it.",
     rate_limited: "Too many attempts. Wait a few minutes, then try again.",
@@ -42,7 +41,6 @@ export default {
   de: {
     invalid_request: "Der Server kann das so nicht annehmen. Prüfen Sie den Text und versuchen Sie es erneut.",
     unauthorized: "Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich erneut an.",
-    forbidden: "Ihr Konto darf das nicht.",
     not_found: "Der Server kennt das nicht. Vielleicht braucht die App ein Update.",
     too_large: "Das ist zu groß zum Senden. Kürzen oder teilen Sie es.",
     rate_limited: "Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es dann erneut.",

@@ -30,12 +30,12 @@ test("800 words survive a kill as a draft, a failed send and another kill, and c
   await student.restart();
   expect(await student.feedback.draft(courseId, "answer")).toEqual({ body });
 
-  student.line.disturb(CREATE, refusing(403, "forbidden"), 1);
+  student.line.disturb(CREATE, refusing(403, "teachers_only"), 1);
   const id = await student.feedback.post(courseId, { kind: "submission", parentId, body }, { draftKeys: ["answer"] });
   await student.sync();
   await student.restart();
   await student.sync();
-  expect(await shown(id)).toMatchObject({ body, delivery: "failed", failure: "forbidden", editable: true });
+  expect(await shown(id)).toMatchObject({ body, delivery: "failed", failure: "teachers_only", editable: true });
   expect(await student.feedback.drafts(courseId)).toEqual([]);
 
   await student.feedback.retry(courseId, id);
@@ -123,7 +123,7 @@ describe.each([
   ["arrives", undefined],
   ["is lost", dropRequest],
   ["loses its reply", dropReply],
-  ["is refused", refusing(403, "forbidden")],
+  ["is refused", refusing(403, "teachers_only")],
 ])("while a send is under way that %s", (_, fault) => {
   async function during(pattern, start, change) {
     const gate = student.line.hold(pattern);
