@@ -96,6 +96,7 @@ test("a backup made under load restores everything that was acknowledged before 
   expect(statSync(backup).mode & 0o077).toBe(0);
   await expect(server.operator("backup", backup)).rejects.toThrow("exists already");
   await expect(server.operator("backup", join(server.dataDir, "inside"))).rejects.toThrow("outside");
+  await expect(server.operator("backup", join(backup, "postgres/PG_VERSION/below"))).rejects.toThrow(/^Cannot write to/);
 
   await server.kill();
   rmSync(server.dataDir, { recursive: true });

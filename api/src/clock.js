@@ -1,8 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export { DAY_MS as DAY, HOUR_MS as HOUR, MINUTE_MS as MINUTE } from "@els/core/samples/limits";
 
 export const systemClock = { now: () => new Date(), sleep: (ms) => setTimeout(ms) };
 

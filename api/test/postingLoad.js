@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 
-export async function callApi({ url }, user, method, path, body) {
+async function callApi({ url }, user, method, path, body) {
   const headers = { authorization: `Bearer ${user.accessToken}`, "content-type": "application/json" };
   const reply = await (await fetch(url + path, { method, headers, body: body && JSON.stringify(body) })).json();
   if (!reply.ok) throw new Error(reply.error);

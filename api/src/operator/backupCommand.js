@@ -1,6 +1,6 @@
-import { existsSync } from "node:fs";
 import { isAbsolute, relative } from "node:path";
 import { OperatorError } from "../operatorError.js";
+import { writeNewFolder } from "./newFolder.js";
 
 export const backupCommand = {
   usage: "backup <folder>",
@@ -10,8 +10,7 @@ export const backupCommand = {
     const folder = resolvePath(typed);
     const fromData = relative(config.dataDir, folder);
     if (!fromData.startsWith("..") && !isAbsolute(fromData)) throw new OperatorError(`Choose a folder outside ${config.dataDir}.`);
-    if (existsSync(folder)) throw new OperatorError(`${folder} exists already. Name a new folder.`);
-    await database.copyTo(folder);
+    await writeNewFolder(folder, () => database.copyTo(folder));
     return `Backed up to ${folder}`;
   },
 };

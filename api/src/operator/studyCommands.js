@@ -1,10 +1,10 @@
-import { existsSync } from "node:fs";
 import { title as titleRule } from "@els/core/feedback/requests";
 import { MAX_TITLE_CHARS } from "@els/core/feedback/limits";
 import { formatStudyCode } from "@els/core/sync/studyCode";
 import { OperatorError } from "../operatorError.js";
 import { exportStudy } from "../services/study/exportStudy.js";
 import { closeStudyCode, createStudy, findStudyByCode, listStudies, renewStudyCode } from "../services/study/studies.js";
+import { writeNewFolder } from "./newFolder.js";
 
 async function requireStudy(db, code) {
   const study = await findStudyByCode(db, code, { evenIfClosed: true });
@@ -64,10 +64,7 @@ export const exportStudyCommand = {
   async run({ db, args: [code, typed], resolvePath }) {
     const study = await requireStudy(db, code);
     const folder = resolvePath(typed);
-    if (existsSync(folder)) throw new OperatorError(`${folder} exists already. Name a new folder.`);
-    const rows = await exportStudy(db, study.id, folder).catch((error) => {
-      throw error.syscall ? new OperatorError(`Cannot write to ${folder}: ${error.message}`) : error;
-    });
+    const rows = await writeNewFolder(folder, () => exportStudy(db, study.id, folder));
     return [`Exported "${study.title}" to ${folder}`, ...Object.entries(rows).map(([file, count]) => `${file}\trows: ${count}`)].join("\n");
   },
 };
