@@ -1,4 +1,5 @@
 import { ApiError } from "@els/core/api/errors";
+import pLimit from "p-limit";
 
 // A viewer is `{ id, role, courseId }`: a user with their role in one course.
 
@@ -49,10 +50,27 @@ export async function lockCourse(tx, courseId) {
   return course?.stamp;
 }
 
+/** One holds the course's lock and one waits for it. More would each keep a connection from everyone else while they wait. */
+const WRITERS_IN_DATABASE = 2;
+const writersByCourse = new Map();
+
+async function inTurn(courseId, job) {
+  const writers = writersByCourse.get(courseId) ?? { limit: pLimit(WRITERS_IN_DATABASE), count: 0 };
+  writersByCourse.set(courseId, writers);
+  writers.count++;
+  try {
+    return await writers.limit(job);
+  } finally {
+    if (--writers.count === 0) writersByCourse.delete(courseId);
+  }
+}
+
 /** Runs `work({ tx, viewer, courseId, stamp, now })` as the course's only writer. */
 export function writeInCourse(db, { courseId, userId, now }, work) {
-  return db.$transaction(async (tx) => {
-    const stamp = await lockCourse(tx, courseId);
-    return work({ tx, viewer: await requireViewer(tx, courseId, userId), courseId, stamp, now });
-  });
+  return inTurn(courseId, () =>
+    db.$transaction(async (tx) => {
+      const stamp = await lockCourse(tx, courseId);
+      return work({ tx, viewer: await requireViewer(tx, courseId, userId), courseId, stamp, now });
+    }),
+  );
 }

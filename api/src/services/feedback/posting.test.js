@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, test } from "@jest/globals";
 import { startTestApi } from "../../../test/testApi.js";
 import { createTestCourse } from "../../../test/testCourse.js";
 import { DAY, HOUR, later } from "../../clock.js";
+import { lockCourse } from "./access.js";
 
 let api;
 beforeAll(async () => (api = await startTestApi()));
@@ -138,4 +139,18 @@ test("a submission takes 30 edits, and then a new version", async () => {
   for (const harmless of [edits.at(-1), editOf("Edit 30")]) expect((await course.data(student, "editItem", harmless)).item.body).toBe("Edit 30");
   expect((await course.data(student, "getEarlierTexts", { item })).texts).toHaveLength(30);
   expect((await course.submit(student, assignment)).version).toBe(2);
+});
+
+// PGlite has one connection, so only a real server has a pool to use up.
+(process.env.TEST_POSTGRES_URL ? test : test.skip)("posts that wait for their course leave connections to everyone else", async () => {
+  const course = await createTestCourse(api);
+  let posts;
+  await api.db.$transaction(async (tx) => {
+    await lockCourse(tx, course.id);
+    posts = Array.from({ length: 30 }, () => course.comment(course.students[0], null, "Waiting"));
+    while ((await api.db.$queryRaw`SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).length < 2);
+    for (let read = 0; read < 5; read++) expect(await course.thread(course.teacher)).toEqual([]);
+  });
+  await Promise.all(posts);
+  expect(await course.thread(course.teacher)).toHaveLength(30);
 });
