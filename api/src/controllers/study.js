@@ -14,7 +14,7 @@ const queued = (handle) => ({ before: ({ uploads }) => uploads.admit, handle });
 async function joinStudy({ db, user, body, now }) {
   const limits = [{ key: ["study", user.id], burst: 10, refillMs: MINUTE }];
   const study = await limitGuesses(db, { limits, now }, () => findStudyByCode(db, body.code));
-  if (!study) throw new ApiError("study_code_unknown", "No study has this code.");
+  if (!study) throw new ApiError("study_code_unknown", "No open study has this code.");
   await enterStudy(db, { studyId: study.id, userId: user.id });
   return describeParticipation(db, user.id, now);
 }

@@ -1,8 +1,8 @@
 import { ApiError } from "@els/core/api/errors";
 import { summarisePassages } from "@els/core/feedback/preview";
 import { searchTextOf } from "@els/core/feedback/search";
-import { replacePassages } from "./passages.js";
-import { publish } from "./publishing.js";
+import { removePassages } from "./passages.js";
+import { publishDeleted } from "./publishing.js";
 import { iso } from "./viewing.js";
 
 /** What an author wrote, apart from passages, in the form that a viewed item has it. */
@@ -31,15 +31,16 @@ export async function refuseIfErased({ tx, viewer, now }, { writtenAt, sentAt })
   if (Date.parse(writtenAt) + clockError < erasure.erasedAt) throw new ApiError("data_deleted", "This was written before your data was deleted.");
 }
 
-/** Removes every text of an item and takes it out of view, but for a placeholder above replies. */
-export async function blankItem(write, itemId) {
+/** Removes every text of the items that match `where` and takes them out of view, but for a placeholder above replies. */
+export async function blankItems(write, where) {
   const { tx, now } = write;
   // The due date stays, since others' submissions below a placeholder are still on time or late.
   const { dueAt, ...blank } = contentColumns({ body: "", passages: [] }, now);
   const unmarked = { pinned: false, question: false, answered: false, passageId: null, quote: null };
-  await tx.item.update({ where: { id: itemId }, data: { ...blank, ...unmarked, deleted: true, revision: { increment: 1 } }, select: { id: true } });
-  await tx.earlierText.deleteMany({ where: { itemId } });
-  await tx.meToo.deleteMany({ where: { itemId } });
-  await replacePassages(write, itemId, []);
-  await publish(write, itemId);
+  const data = { ...blank, ...unmarked, deleted: true, revision: { increment: 1 } };
+  const itemIds = (await tx.item.updateManyAndReturn({ where, data, select: { id: true } })).map((item) => item.id);
+  await tx.$executeRaw`DELETE FROM "EarlierText" WHERE "itemId" = ANY(${itemIds}::uuid[])`;
+  await tx.$executeRaw`DELETE FROM "MeToo" WHERE "itemId" = ANY(${itemIds}::uuid[])`;
+  await removePassages(write, itemIds);
+  await publishDeleted(write, itemIds);
 }

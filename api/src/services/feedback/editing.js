@@ -5,7 +5,7 @@ import { MAX_SUBMISSION_EDITS } from "@els/core/feedback/limits";
 import { refusalToChange } from "@els/core/feedback/permissions";
 import { hasText } from "@els/core/feedback/requests";
 import { enforce } from "./access.js";
-import { blankItem, contentColumns, refuseIfErased, wordingOf } from "./content.js";
+import { blankItems, contentColumns, refuseIfErased, wordingOf } from "./content.js";
 import { announceSubmissions } from "./deadlines.js";
 import { replacePassages, storedText } from "./passages.js";
 import { announce } from "./publishing.js";
@@ -57,6 +57,6 @@ export async function deleteItem(write, itemId) {
   const own = await findOwn(write, itemId);
   if (own?.deleted) return receiptFor(tx, viewer, itemId, own.updatedAt);
   enforce(refusalToChange(await requireItem(tx, viewer, itemId), now));
-  await blankItem(write, itemId);
+  await blankItems(write, { id: itemId });
   return receiptFor(tx, viewer, itemId, now);
 }

@@ -1,5 +1,5 @@
 import { lockCourse } from "./access.js";
-import { blankItem } from "./content.js";
+import { blankItems } from "./content.js";
 import { announce } from "./publishing.js";
 
 /** What `eraseFeedback` would remove: counts of the user's own items, and the courses that would lose assignments or transcripts. */
@@ -22,8 +22,7 @@ export async function countFeedback(db, userId) {
 async function eraseInCourse(write, userId) {
   const { tx, courseId } = write;
   const own = { courseId, authorId: userId };
-  const items = await tx.item.findMany({ where: { ...own, deleted: false }, select: { id: true }, orderBy: { position: "desc" } });
-  for (const { id } of items) await blankItem(write, id);
+  await blankItems(write, { ...own, deleted: false });
 
   const unmarked = await tx.$queryRaw`
     DELETE FROM "MeToo" m USING "Item" i WHERE m."userId" = ${userId}::uuid AND i.id = m."itemId" AND i."courseId" = ${courseId}::uuid RETURNING i.id`;

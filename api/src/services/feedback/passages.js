@@ -32,18 +32,26 @@ export async function insertPassages(tx, itemId, passages) {
   await tx.$executeRaw`INSERT INTO "Passage" SELECT * FROM json_populate_recordset(null::"Passage", ${JSON.stringify(rows)}::text::json)`;
 }
 
-/** Replaces an item's passages. Comments stay with their passage's id; those on a removed passage lose its words for good. */
-export async function replacePassages(write, itemId, passages) {
-  const { tx } = write;
-  await tx.passage.deleteMany({ where: { itemId } });
-  await insertPassages(tx, itemId, passages);
-  const quoting = await tx.$queryRaw`
+/** Comments stay with their passage's id; those on a passage that is gone lose its words for good. */
+async function updateQuotes(write, itemIds) {
+  const quoting = await write.tx.$queryRaw`
     UPDATE "Item" i SET quote = (SELECT i.quote FROM "Passage" p WHERE p."itemId" = i."parentId" AND p.id = i."passageId")
-    WHERE i."parentId" = ${itemId}::uuid AND i.quote IS NOT NULL RETURNING id`;
+    WHERE i."parentId" = ANY(${itemIds}::uuid[]) AND i.quote IS NOT NULL RETURNING id`;
   await announce(
     write,
     quoting.map((comment) => comment.id),
   );
+}
+
+export async function replacePassages(write, itemId, passages) {
+  await write.tx.passage.deleteMany({ where: { itemId } });
+  await insertPassages(write.tx, itemId, passages);
+  await updateQuotes(write, [itemId]);
+}
+
+export async function removePassages(write, itemIds) {
+  await write.tx.$executeRaw`DELETE FROM "Passage" WHERE "itemId" = ANY(${itemIds}::uuid[])`;
+  await updateQuotes(write, itemIds);
 }
 
 /** The columns that tie a new comment to a passage. It may have been written offline, before the passage was corrected or removed. */

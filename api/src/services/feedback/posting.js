@@ -4,10 +4,10 @@ import { isLate } from "@els/core/feedback/deadlines";
 import { MAX_REPLY_DEPTH } from "@els/core/feedback/limits";
 import { refusalToCreate } from "@els/core/feedback/permissions";
 import { isQuestion } from "@els/core/feedback/questions";
-import { enforce, findViewer, writeInCourse } from "./access.js";
+import { enforce, writeInCourse } from "./access.js";
 import { contentColumns, refuseIfErased } from "./content.js";
 import { anchorOf, insertPassages } from "./passages.js";
-import { lineageOf, publish } from "./publishing.js";
+import { lineageOf, publishNew } from "./publishing.js";
 import { receiptFor, requireItem } from "./viewing.js";
 
 const findEarlier = (db, id) =>
@@ -24,7 +24,7 @@ async function insertItem(write, input) {
   await refuseIfErased(write, input);
   const parent = input.parentId ? await requireItem(tx, viewer, input.parentId, "parent_not_found") : null;
   enforce(refusalToCreate(viewer.role, input, parent));
-  const ancestors = parent ? (await lineageOf(tx, parent.id)).map((item) => ({ ...item, mine: item.authorId === viewer.id })) : [];
+  const ancestors = parent ? (await lineageOf(tx, [parent.id])).map((item) => ({ ...item, mine: item.authorId === viewer.id })) : [];
   if (ancestors.length > MAX_REPLY_DEPTH) throw new ApiError("too_large", `Replies nest at most ${MAX_REPLY_DEPTH} deep.`);
 
   const visibility = visibilityOf(input, viewer.role, ancestors);
@@ -49,21 +49,21 @@ async function insertItem(write, input) {
   };
   await tx.item.create({ data, select: { id: true } });
   await insertPassages(tx, input.id, input.passages ?? []);
-  await publish(write, input.id);
+  await publishNew(write, data, ancestors);
   return data;
 }
 
 /** Posts an item once. Every repeat gets the first receipt, whatever has become of the item or of its author's membership. */
 export async function createItem(db, call, input) {
   const isRepeat = (earlier) => earlier?.authorId === call.userId && earlier.courseId === call.courseId;
-  let stored = await findEarlier(db, input.id);
-  if (!isRepeat(stored)) {
-    stored = await writeInCourse(db, call, async (write) => {
-      // The first send may have been waiting for the lock as well.
-      const earlier = await findEarlier(write.tx, input.id);
-      if (earlier && !isRepeat(earlier)) throw new ApiError("id_taken", "Another item has this id.");
-      return earlier ?? insertItem(write, input);
-    });
-  }
-  return receiptFor(db, await findViewer(db, call.courseId, call.userId), input.id, stored.createdAt, stored.receivedLate);
+  const { viewer, stored } = await writeInCourse(db, call, async (write) => {
+    const earlier = await findEarlier(write.tx, input.id);
+    if (earlier && !isRepeat(earlier)) throw new ApiError("id_taken", "Another item has this id.");
+    return { viewer: write.viewer, stored: earlier ?? (await insertItem(write, input)) };
+  }).catch(async (error) => {
+    const earlier = error.code === "course_not_found" ? await findEarlier(db, input.id) : null;
+    if (!isRepeat(earlier)) throw error;
+    return { viewer: null, stored: earlier };
+  });
+  return receiptFor(db, viewer, input.id, stored.createdAt, stored.receivedLate);
 }

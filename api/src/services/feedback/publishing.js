@@ -2,16 +2,23 @@
 import { readersOf } from "@els/core/feedback/audience";
 import { TEACHERS, WHOLE_COURSE } from "./access.js";
 
-/** An item and its ancestors, the item first, each with its `readers`. */
-export async function lineageOf(tx, itemId) {
-  const fromTop = await tx.$queryRaw`
-    WITH RECURSIVE line AS (
-      SELECT id, "parentId", kind, "authorId", "authorRole", visibility, hidden, deleted, position FROM "Item" WHERE id = ${itemId}::uuid
-      UNION ALL
-      SELECT i.id, i."parentId", i.kind, i."authorId", i."authorRole", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN line ON i.id = line."parentId"
-    ) SELECT * FROM line ORDER BY position`;
-  fromTop.forEach((item, depth) => (item.readers = readersOf(item, fromTop[depth - 1])));
+/** Gives each item of a list that holds every parent before its replies its `readers`, and turns the list round. */
+function withReaders(fromTop, known = []) {
+  const byId = new Map([...known, ...fromTop].map((item) => [item.id, item]));
+  for (const item of fromTop) item.readers = readersOf(item, byId.get(item.parentId));
   return fromTop.reverse();
+}
+
+/** Items and their ancestors, replies before their parents, each with its `readers`. */
+export async function lineageOf(tx, itemIds) {
+  return withReaders(
+    await tx.$queryRaw`
+    WITH RECURSIVE line AS (
+      SELECT id, "parentId", kind, "authorId", "authorRole", visibility, hidden, deleted, position FROM "Item" WHERE id = ANY(${itemIds}::uuid[])
+      UNION
+      SELECT i.id, i."parentId", i.kind, i."authorId", i."authorRole", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN line ON i.id = line."parentId"
+    ) SELECT * FROM line ORDER BY position`,
+  );
 }
 
 /** Everything below an item, replies before their parents, each with its `readers`. */
@@ -22,44 +29,66 @@ async function descendantsOf(tx, top) {
       UNION ALL
       SELECT i.id, i."parentId", i."authorId", i."authorRole", i.visibility, i.hidden, i.deleted, i.position FROM "Item" i JOIN tree ON i."parentId" = tree.id
     ) SELECT * FROM tree ORDER BY position`;
-  const byId = new Map([top, ...fromTop].map((item) => [item.id, item]));
-  for (const item of fromTop) item.readers = readersOf(item, byId.get(item.parentId));
-  return fromTop.reverse();
+  return withReaders(fromTop, [top]);
+}
+
+/** For each deleted one of `items`, the audiences that see a reply to it. Replies that are among `items` are left to the caller. */
+async function replyAudiences({ tx, courseId }, items) {
+  const audiences = new Map(items.filter((item) => item.deleted).map((item) => [item.id, new Set()]));
+  if (audiences.size === 0) return audiences;
+  const entries = await tx.$queryRaw`
+    SELECT DISTINCT i."parentId", f.audience FROM "Item" i JOIN "FeedEntry" f ON f."itemId" = i.id
+    WHERE i."parentId" = ANY(${[...audiences.keys()]}::uuid[]) AND i.id <> ALL(${items.map((item) => item.id)}::uuid[])
+      AND f."courseId" = ${courseId}::uuid AND f.present`;
+  for (const { parentId, audience } of entries) audiences.get(parentId).add(audience);
+  return audiences;
 }
 
 /** A placeholder shows only to those who see a reply below it; to others it would give that reply away. */
-async function placeholderAudiences({ tx, courseId }, item) {
-  const entries = await tx.$queryRaw`
-    SELECT DISTINCT f.audience FROM "Item" i JOIN "FeedEntry" f ON f."itemId" = i.id
-    WHERE i."parentId" = ${item.id}::uuid AND f."courseId" = ${courseId}::uuid AND f.present`;
-  const audiences = entries.map((entry) => entry.audience);
-  if (audiences.includes(WHOLE_COURSE)) return [TEACHERS, WHOLE_COURSE];
-  return audiences.filter((audience) => audience === TEACHERS || !item.readers || item.readers.includes(audience));
+function audiencesOfItem(item, seeingReplies) {
+  if (!item.deleted) return [TEACHERS, ...(item.readers ?? [WHOLE_COURSE])];
+  if (seeingReplies.has(WHOLE_COURSE)) return [TEACHERS, WHOLE_COURSE];
+  return [...seeingReplies].filter((audience) => audience === TEACHERS || !item.readers || item.readers.includes(audience));
 }
 
-async function place(write, item, { changed }) {
+/** Writes the entries of `items`, which hold replies before their parents. Those of `changedIds` get a new stamp even where they were present. */
+async function place(write, items, changedIds) {
   const { tx, courseId, stamp } = write;
-  const audiences = item.deleted ? await placeholderAudiences(write, item) : [TEACHERS, ...(item.readers ?? [WHOLE_COURSE])];
+  const seeingReplies = await replyAudiences(write, items);
+  const entries = items.flatMap((item) =>
+    audiencesOfItem(item, seeingReplies.get(item.id)).map((audience) => {
+      seeingReplies.get(item.parentId)?.add(audience);
+      return { itemId: item.id, audience, position: String(item.position) };
+    }),
+  );
   await tx.$executeRaw`
-    WITH withdrawn AS (
+    WITH wanted AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(entries)}::text::json) AS w("itemId" uuid, audience text, position bigint)
+    ), withdrawn AS (
       UPDATE "FeedEntry" SET present = false, stamp = ${stamp}
-      WHERE "itemId" = ${item.id}::uuid AND "courseId" = ${courseId}::uuid AND present AND audience <> ALL(${audiences}::text[])
+      WHERE "itemId" = ANY(${items.map((item) => item.id)}::uuid[]) AND "courseId" = ${courseId}::uuid AND present
+        AND ("itemId", audience) NOT IN (SELECT "itemId", audience FROM wanted)
     )
     INSERT INTO "FeedEntry" ("itemId", audience, "courseId", position, stamp, present)
-    SELECT ${item.id}::uuid, unnest(${audiences}::text[]), ${courseId}::uuid, ${item.position}::bigint, ${stamp}::bigint, true
+    SELECT "itemId", audience, ${courseId}::uuid, position, ${stamp}::bigint, true FROM wanted
     ON CONFLICT ("itemId", audience, "courseId") DO UPDATE SET present = true, stamp = excluded.stamp, position = excluded.position
-    WHERE ${changed}::boolean OR NOT "FeedEntry".present`;
+    WHERE excluded."itemId" = ANY(${changedIds}::uuid[]) OR NOT "FeedEntry".present`;
 }
 
-/** After an item was created, deleted or hidden: works out anew who sees it, the placeholders above it and, if asked, its replies. */
-export async function publish(write, itemId, { withReplies = false } = {}) {
-  const [item, ...ancestors] = await lineageOf(write.tx, itemId);
-  for (const reply of withReplies ? await descendantsOf(write.tx, item) : []) await place(write, reply, { changed: false });
-  await place(write, item, { changed: true });
-  for (const ancestor of ancestors) {
-    if (!ancestor.deleted) break;
-    await place(write, ancestor, { changed: false });
-  }
+const placeholdersOf = (items) => items.filter((item) => item.deleted);
+
+// Each of these three works out anew who sees the items and the placeholders above them.
+
+/** `ancestors` is the parent's lineage. */
+export const publishNew = (write, item, ancestors) =>
+  place(write, [...withReaders([{ ...item }], ancestors), ...placeholdersOf(ancestors)], [item.id]);
+
+export const publishDeleted = async (write, itemIds) => place(write, placeholdersOf(await lineageOf(write.tx, itemIds)), itemIds);
+
+/** After an item was hidden or shown again, which also decides who sees its replies. */
+export async function publishWithReplies(write, itemId) {
+  const [item, ...ancestors] = await lineageOf(write.tx, [itemId]);
+  await place(write, [...(await descendantsOf(write.tx, item)), item, ...placeholdersOf(ancestors)], [itemId]);
 }
 
 /** Tells everyone who sees these items that they have changed. */

@@ -1,7 +1,7 @@
 import { refusalToToggle } from "@els/core/feedback/permissions";
 import { enforce } from "./access.js";
 import { refuseIfErased } from "./content.js";
-import { announce, publish } from "./publishing.js";
+import { announce, publishWithReplies } from "./publishing.js";
 import { receiptFor, requireItem } from "./viewing.js";
 
 function store({ tx, viewer }, itemId, flag, on) {
@@ -17,7 +17,7 @@ export async function toggle(write, itemId, flag, on) {
   enforce(refusalToToggle(viewer.role, flag, item));
   if (item[flag] !== on) {
     await store(write, itemId, flag, on);
-    await (flag === "hidden" ? publish(write, itemId, { withReplies: true }) : announce(write, [itemId]));
+    await (flag === "hidden" ? publishWithReplies(write, itemId) : announce(write, [itemId]));
   }
   return receiptFor(tx, viewer, itemId, now);
 }
