@@ -54,7 +54,7 @@ function Thread({ course }) {
 
   function body() {
     if (filter === "unsent") return <UnsentList course={course} onShowThread={showAll} />;
-    if (filter === "pinned") return pinned.length ? <CardList data={pinned} renderItem={renderPinned} /> : <ListRow>{noMatch}</ListRow>;
+    if (filter === "pinned") return pinned.length ? <CardList data={pinned} renderItem={renderPinned} /> : <ListRow first>{noMatch}</ListRow>;
     if (filter === "all") return <ThreadList key={filter} ref={list} course={course} empty={<EmptyThread course={course} />} />;
     return <ThreadList key={filter} ref={list} course={course} kind={filter} empty={noMatch} />;
   }
@@ -103,7 +103,7 @@ function FormerCourse({ course }) {
   const { t } = useWording();
   return (
     <Screen scroll={false} title={course.title}>
-      <ListRow>
+      <ListRow first>
         <Notice text={t("courses.former")} />
       </ListRow>
       <UnsentList course={course} />

@@ -1,10 +1,10 @@
 import { Stack } from "@/components/Stack";
 import { COLUMN } from "@/theme/sizes";
 
-/** Centres a row of a list that is as wide as the window, so that the wheel scrolls it from anywhere. */
-export function ListRow({ children }) {
+/** Centres a row of a list that is as wide as the window, so that the wheel scrolls it from anywhere. A `first` one stands below a bar. */
+export function ListRow({ first, children }) {
   return (
-    <Stack gap={8} style={[COLUMN, { paddingHorizontal: 12, paddingVertical: 4 }]}>
+    <Stack gap={8} style={[COLUMN, { paddingHorizontal: 12, paddingVertical: 4 }, first && { marginTop: 8 }]}>
       {children}
     </Stack>
   );

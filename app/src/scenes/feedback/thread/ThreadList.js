@@ -25,7 +25,7 @@ function Window({ ref, course, kind, opening, empty, onRestart }) {
         <Loaded query={query} />
       </ListRow>
     );
-  if (!page.items.length) return <ListRow>{page.complete ? empty : <NotLoaded />}</ListRow>;
+  if (!page.items.length) return <ListRow first>{page.complete ? empty : <NotLoaded />}</ListRow>;
   return (
     <ThreadItems
       ref={ref}
