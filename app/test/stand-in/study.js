@@ -10,8 +10,7 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 /** The server's own rules, over what a participant has uploaded. */
 function recommend({ sessions, moodEntries }, { language, now }) {
   const inPeriod = (ts) => ts >= periodStart(now) && ts <= now;
-  const summariesOf = (minutes) =>
-    [...minutes].filter(([ts]) => inPeriod(ts)).map(([ts, { levels }]) => ({ startAt: new Date(ts), count: levels.length, stressSum: sum(levels) }));
+  const summariesOf = (minutes) => [...minutes].filter(([ts]) => inPeriod(ts)).map(([ts, { levels }]) => [ts, levels.length, sum(levels)]);
   const recent = {
     sessions: [...sessions.values()]
       .map((session) => ({ ...session, minutes: summariesOf(session.minutes) }))

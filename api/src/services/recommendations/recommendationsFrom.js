@@ -14,15 +14,18 @@ function minutesOf({ timeZone, samplingRateHz, minutes }) {
   const localTime = localTimeIn(timeZone);
   const sampleMs = slotMs(samplingRateHz);
   const quarters = new Map();
-  return minutes.map(({ startAt, count, stressSum }) => {
-    const quarter = Math.floor(startAt / QUARTER_MS);
-    if (!quarters.has(quarter)) quarters.set(quarter, localTime(startAt));
+  return minutes.map(([ts, count, stressSum]) => {
+    const quarter = Math.floor(ts / QUARTER_MS);
+    if (!quarters.has(quarter)) quarters.set(quarter, localTime(ts));
     const { date, hour } = quarters.get(quarter);
-    return { ts: startAt.getTime(), date, hour, recordedMs: count * sampleMs, stressMs: stressSum * sampleMs };
+    return { ts, date, hour, recordedMs: count * sampleMs, stressMs: stressSum * sampleMs };
   });
 }
 
-/** Applies the rules to a user's `sessions`, oldest first and each with its `minutes`, and `moods`, all from `periodStart(now)` on. */
+/**
+ * Applies the rules to what a user has from `periodStart(now)` on: `sessions`, oldest first and each with its `minutes`
+ * as `[ts, count, stressSum]`, and `moods`.
+ */
 export function recommendationsFrom({ sessions, moods }, { language, now }) {
   const data = {
     minutes: sessions.flatMap(minutesOf).sort((a, b) => a.ts - b.ts),
