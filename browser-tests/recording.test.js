@@ -197,6 +197,14 @@ test("the example week is offered once, and the date picker reaches its days", a
   await expect(app.words(/example week/i)).toHaveCount(0);
 });
 
+test("a tap on a face moves the slider below it", async ({ openApp }) => {
+  const app = await openApp();
+  await app.openTab("Live");
+  await app.button("mood.log").click();
+  await app.page.getByTestId("valence-5").click();
+  await expect(app.page.getByRole("slider").first()).toHaveAttribute("aria-valuetext", "5, Very pleasant");
+});
+
 test("a mood can be back-dated by 24 hours but no further, and typed text is not lost unasked", async ({ openApp }) => {
   const app = await openApp({ now });
   await app.openTab("Analysis");

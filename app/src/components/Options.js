@@ -51,9 +51,12 @@ export function OptionChips({ label, options, value, onChange, wrap = true }) {
   );
 }
 
+// The 6 points between two tiles, on the narrowest phone.
+const GAP_PERCENT = 2.1;
+
 /** One choice among pictured tiles, `columns` to a line where their labels leave room. `options` are `{ value, label, icon }`. */
 export function OptionGrid({ label, options, value, onChange, columns }) {
-  const cell = [styles.cell, { minWidth: `${100 / columns - 3}%` }];
+  const cell = [styles.cell, { minWidth: `${(100 - GAP_PERCENT * (columns - 1)) / columns}%` }];
   return (
     <Row role="radiogroup" aria-label={label} wrap gap={6}>
       {options.map((option) => (

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/context/AppearanceContext";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "@/platform/keyboard";
@@ -45,7 +45,7 @@ export function Screen({ title, actions, header, footer, floating, scroll = true
             {children}
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: clearance }}>{pinned}</KeyboardStickyView>
-          {floating ? <View style={{ position: "absolute", right: GUTTER, bottom: clearance + 12 }}>{floating}</View> : null}
+          {floating ? <View style={[COLUMN, styles.floating, { bottom: clearance + 12 }]}>{floating}</View> : null}
         </View>
       ) : (
         <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={-clearance} style={{ flex: 1 }}>
@@ -56,3 +56,7 @@ export function Screen({ title, actions, header, footer, floating, scroll = true
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  floating: { position: "absolute", alignItems: "flex-end", paddingRight: GUTTER, pointerEvents: "box-none" },
+});

@@ -38,7 +38,14 @@ const styles = StyleSheet.create({
   anchor: { position: "absolute", left: 0, right: 0, bottom: 0, paddingHorizontal: TAB_BAR.inset, pointerEvents: "box-none" },
   // Hides the slivers of content that would show below the slab.
   skirt: { position: "absolute", top: TAB_BAR.height / 2, left: 0, right: 0, bottom: 0 },
-  slab: { height: TAB_BAR.height, flexDirection: "row", padding: 5, borderWidth: 1, borderRadius: RADIUS.card },
+  slab: {
+    maxWidth: COLUMN.maxWidth - 2 * TAB_BAR.inset,
+    height: TAB_BAR.height,
+    flexDirection: "row",
+    padding: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
   // Each tab starts from its label's width, so that "Einstellungen" fits on 320 points.
   tab: { flexGrow: 1, minWidth: "16%", paddingHorizontal: 2, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADIUS.group },
 });

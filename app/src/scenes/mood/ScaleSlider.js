@@ -24,9 +24,16 @@ export function ScaleSlider({ scale, drawLevel, value, onChange }) {
     <Card gap={0}>
       <Text variant="cardTitle">{t(`mood.${scale}.question`)}</Text>
       <Text color="onSurfaceVariant">{`${value} · ${wordFor(value)}`}</Text>
-      <Row spread gap={0} aria-hidden style={{ marginTop: 4 }}>
+      {/* Above the slider's touch area, which reaches past its box. */}
+      <Row spread gap={0} aria-hidden style={{ marginTop: 4, zIndex: 1 }}>
         {LEVELS.map((level) => (
-          <Touchable key={level} tabIndex={-1} onPress={() => onChange(level)} style={{ alignItems: "center", justifyContent: "center" }}>
+          <Touchable
+            key={level}
+            testID={`${scale}-${level}`}
+            tabIndex={-1}
+            onPress={() => onChange(level)}
+            style={{ alignItems: "center", justifyContent: "center" }}
+          >
             {drawLevel(level, level === value ? TARGET : 28)}
           </Touchable>
         ))}
