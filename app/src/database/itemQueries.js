@@ -12,7 +12,13 @@ const byPosition = (items) => items.sort((a, b) => a.position - b.position);
 export const itemsByIds = (tx, course, ids) => select(tx, course, `id ${AMONG}`, [JSON.stringify(ids)]).then(byPosition);
 export const findItem = async (tx, course, id) => (await select(tx, course, "id = ?", [id]))[0] ?? null;
 export const pinnedItems = (tx, course) => select(tx, course, "pinned AND NOT deleted", [], "pinned_items").then(byPosition);
-export const openQuestionItems = (tx, course) => select(tx, course, "open_question", [], "open_questions");
+
+/** The first `limit` in the order of core's `openQuestions`. */
+export const openQuestionItems = (tx, course, limit) =>
+  select(tx, course, "open_question ORDER BY json ->> 'meTooCount' DESC, position LIMIT ?", [limit], "open_questions");
+
+export const countOpenQuestions = async (tx, course) =>
+  (await tx.first("SELECT count(*) AS count FROM course_items INDEXED BY open_questions WHERE course = ? AND open_question", [course])).count;
 
 export const submissionsBy = (tx, course, assignmentId, authorId) =>
   select(tx, course, "parent_id = ? AND kind = 'submission' AND author_id = ?", [assignmentId, authorId]).then(byPosition);

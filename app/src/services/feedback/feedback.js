@@ -128,8 +128,9 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
     thread: reading(reads.thread, NO_THREAD),
     /** (courseId) -> [ITEM] */
     pinned: reading(reads.pinned, []),
-    openQuestions: reading(reads.openQuestions, []),
     unsent: reading(reads.unsent, []),
+    /** (courseId, { limit }) -> `{ items, total }`: the first `limit` ITEMs, most shared first */
+    openQuestions: reading(reads.openQuestions, { items: [], total: 0 }),
     /** (courseId, itemId) -> ITEM or null */
     item: reading(reads.item, null),
     /**
@@ -147,6 +148,9 @@ export function createFeedback({ db, clock, backend, account, network, foregroun
       const asking = q && session?.call("searchItems", { params: { courseId }, query: { q, limit: Math.min(limit, MAX_PAGE_SIZE) } });
       return searchHere(courseId, q, { limit, fromServer: asking ? await ifQuick(clock, asking).catch(() => null) : null });
     },
+
+    /** Like `search`, without waiting for the server. */
+    searchHere,
 
     // (courseId, itemId). These ask the server. `outdated` marks an older copy; with no copy they reject (offline, unreachable).
     /** -> `{ passages, outdated }`, unsent ones included. Fetched once for each revision. */

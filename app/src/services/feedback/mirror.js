@@ -3,6 +3,8 @@ import { dropAllItems, dropItems, saveItems } from "@/database/courseItems";
 import { findCourse, saveProgress } from "@/database/courses";
 import { ITEMS } from "@/entities/feedbackTopics";
 
+const PAGES_IN_A_TURN = 5;
+
 /** Brings the phone's copy of a course up to date: the newest page first, then changes and older pages in turns. */
 export async function catchUp(session, courseList, courseId) {
   const { db, accountId } = session;
@@ -27,12 +29,19 @@ export async function catchUp(session, courseList, courseId) {
     });
   }
 
-  async function takeOlderPage(course) {
-    const { items, before } = await ask("listItems", { before: course.missingBefore, limit: MAX_PAGE_SIZE });
-    await write([ITEMS], course, async (tx) => {
-      await saveItems(tx, course.ref, items);
-      await saveProgress(tx, course.ref, { ...course, missingBefore: before });
-    });
+  // A page is fetched while the one before it is stored. None is held across a read of the feed, whose removals it could undo.
+  async function takeOlderPages(course) {
+    const fetchPage = (before) => ask("listItems", { before, limit: MAX_PAGE_SIZE });
+    let page = await fetchPage(course.missingBefore);
+    for (let count = 1; page; count++) {
+      const { items, before } = page;
+      const storing = write([ITEMS], course, async (tx) => {
+        await saveItems(tx, course.ref, items);
+        await saveProgress(tx, course.ref, { ...course, missingBefore: before });
+      });
+      const [stored, next] = await Promise.all([storing, before !== null && count < PAGES_IN_A_TURN && fetchPage(before)]);
+      page = stored && next;
+    }
   }
 
   /** Resolves to the course once the feed has nothing more, else to null. */
@@ -58,7 +67,7 @@ export async function catchUp(session, courseList, courseId) {
       }
       const upToDate = await takeChanges(course);
       if (upToDate?.missingBefore === null) return await courseList.sendReadMark(course);
-      if (upToDate) await takeOlderPage(upToDate);
+      if (upToDate) await takeOlderPages(upToDate);
     }
   } catch (error) {
     if (error.code !== "course_not_found") throw error;

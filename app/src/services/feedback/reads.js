@@ -1,6 +1,5 @@
 import { isLate } from "@els/core/feedback/deadlines";
 import { PAGE_SIZE } from "@els/core/feedback/limits";
-import { openQuestions as rankQuestions } from "@els/core/feedback/questions";
 import * as queries from "@/database/itemQueries";
 import { entriesOfCourse } from "@/database/outbox";
 import { viewsOf } from "./views";
@@ -49,7 +48,13 @@ export async function thread(scope, { kinds, before = Number.MAX_SAFE_INTEGER, l
 
 export const pinned = async (scope) => viewsOf(scope, await queries.pinnedItems(scope.tx, scope.course.ref));
 
-export const openQuestions = async (scope) => viewsOf(scope, rankQuestions(await queries.openQuestionItems(scope.tx, scope.course.ref)));
+export async function openQuestions(scope, { limit = PAGE_SIZE } = {}) {
+  const { tx, course } = scope;
+  return {
+    items: await viewsOf(scope, await queries.openQuestionItems(tx, course.ref, limit)),
+    total: await queries.countOpenQuestions(tx, course.ref),
+  };
+}
 
 export async function unsent(scope) {
   const ids = (await unsentWrites(scope)).map((entry) => entry.itemId);

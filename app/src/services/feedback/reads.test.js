@@ -65,12 +65,13 @@ test("open questions and pins follow the teacher's acts, which need a network", 
   await classmate.feedback.setMeToo(courseId, shared, true);
   await classmate.sync();
   await teacher.sync();
-  expect(bodies(await teacher.feedback.openQuestions(courseId))).toEqual(["Shared", "Old"]);
+  expect(bodies((await teacher.feedback.openQuestions(courseId)).items)).toEqual(["Shared", "Old"]);
+  expect(await teacher.feedback.openQuestions(courseId, { limit: 1 })).toMatchObject({ items: [{ body: "Shared" }], total: 2 });
   await teacher.feedback.setAnswered(courseId, shared, true);
   await teacher.feedback.setPinned(courseId, shared, true);
   teacher.setOnline(false);
   await expect(teacher.feedback.setAnswered(courseId, old, true)).rejects.toMatchObject({ code: "offline" });
-  expect(bodies(await teacher.feedback.openQuestions(courseId))).toEqual(["Old"]);
+  expect(bodies((await teacher.feedback.openQuestions(courseId)).items)).toEqual(["Old"]);
   expect(bodies(await teacher.feedback.pinned(courseId))).toEqual(["Shared"]);
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { Button } from "@/components/Button";
 import { Stack } from "@/components/Stack";
 import { useWording } from "@/context/AppearanceContext";
@@ -7,6 +7,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { ItemCard } from "./ItemCard";
 
 const AT_A_TIME = 30;
+const SCREENFUL = 6;
 
 /** The newest `replies` below the item `itemId`. `onReply(comment)` answers one in place; without it, that comment opens. */
 export function Replies({ itemId, replies, onReply }) {
@@ -15,6 +16,8 @@ export function Replies({ itemId, replies, onReply }) {
   // Counted from the oldest, so that a new reply pushes none out from under the reader.
   const [skipped, setSkipped] = useState(Math.max(0, replies.length - AT_A_TIME));
   const first = Math.min(skipped, Math.max(0, replies.length - 1));
+  // The rest are drawn once these are on screen.
+  const end = useDeferredValue(Infinity, first + SCREENFUL);
   const open = ({ courseId, id }) => navigation.push("Item", { courseId, itemId: id });
 
   if (!replies.length) return null;
@@ -23,7 +26,7 @@ export function Replies({ itemId, replies, onReply }) {
       {first > 0 ? (
         <Button kind="text" label={t("feedback.item.earlier", { count: first })} onPress={() => setSkipped(Math.max(0, first - AT_A_TIME))} />
       ) : null}
-      {replies.slice(first).map((reply, index, shown) => {
+      {replies.slice(first, end).map((reply, index, shown) => {
         const nested = reply.parentId !== itemId;
         return (
           <Stack key={reply.id} style={nested && { marginLeft: 16 }}>

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from "@els/core/feedback/limits";
 import { useState } from "react";
 import { View } from "react-native";
 import { ColumnList } from "@/components/ColumnList";
@@ -43,11 +44,12 @@ function Question({ question, onAnswer, onMarked }) {
 function OpenQuestions({ courseId }) {
   const { t } = useWording();
   const { feedback } = useServices();
-  const questions = useFeedback("openQuestions", [courseId]);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const questions = useFeedback("openQuestions", [courseId, { limit }], { keepPrevious: true });
   const [answering, setAnswering] = useState(null);
   const [marked, setMarked] = useState(null);
   const [reopen] = useAction(() => feedback.setAnswered(courseId, marked.id, false).then(() => setMarked(null)), "errors");
-  const count = questions.data?.length;
+  const count = questions.data?.total;
 
   const header = (
     <>
@@ -71,7 +73,8 @@ function OpenQuestions({ courseId }) {
     <Screen title={t("courses.questions")} scroll={false} footer={footer}>
       <ColumnList
         header={header}
-        data={questions.data}
+        data={questions.data?.items}
+        onEndReached={() => !questions.isPlaceholderData && count > limit && setLimit(limit + PAGE_SIZE)}
         keyExtractor={(question) => question.id}
         renderItem={({ item }) => <Question question={item} onAnswer={setAnswering} onMarked={setMarked} />}
         empty={<Loaded query={questions}>{none}</Loaded>}

@@ -15,7 +15,7 @@ import { Quote } from "@/scenes/feedback/items/Quote";
 import { CardList } from "./CardList";
 import { ListRow } from "./ListRow";
 
-const TYPING_PAUSE_MS = 250;
+const TYPING_PAUSE_MS = 200;
 const FIRST_PASSAGES = 3;
 
 function Hit({ item, passages, query, terms }) {
@@ -39,7 +39,10 @@ function Hit({ item, passages, query, terms }) {
 function Results({ courseId, query }) {
   const { t } = useWording();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const search = useFeedback("search", [courseId, query, { limit }], { keepPrevious: true });
+  const asked = useFeedback("search", [courseId, query, { limit }], { keepPrevious: true });
+  // The phone's own hits stand in until the server has looked through the transcripts.
+  const here = useFeedback("searchHere", [courseId, query], { enabled: asked.isPending });
+  const search = asked.isPending && here.data?.hits.length ? here : asked;
   const terms = useMemo(() => searchTerms(query), [query]);
   const rows = useMemo(() => search.data?.hits.map((hit) => ({ id: hit.item.id, ...hit })), [search.data]);
   if (!rows)
@@ -55,7 +58,7 @@ function Results({ courseId, query }) {
     <>
       <ListRow>
         <Text role="status" variant="secondary">
-          {[count, !everywhere && t("courses.search.partial")].filter(Boolean).join(" ")}
+          {asked.isPending ? t("common.loading") : [count, !everywhere && t("courses.search.partial")].filter(Boolean).join(" ")}
         </Text>
       </ListRow>
       <CardList
