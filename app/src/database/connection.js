@@ -1,10 +1,12 @@
+import { createQueue } from "@/entities/queue";
+
 /**
  * Puts an expo-sqlite database behind one queue. A read therefore never sees half a write, and no
  * caller meets a lock. Inside `read` and `write`, query through `tx`: the outer object would wait for itself.
  */
 export function createConnection(sqlite) {
   const listeners = new Set();
-  let tail = Promise.resolve();
+  const enqueue = createQueue();
 
   const tx = {
     all: (sql, params = []) => sqlite.getAllAsync(sql, params),
@@ -13,11 +15,7 @@ export function createConnection(sqlite) {
     exec: (sql) => sqlite.execAsync(sql),
   };
 
-  function read(work) {
-    const result = tail.then(() => work(tx));
-    tail = result.catch(() => {});
-    return result;
-  }
+  const read = (work) => enqueue(() => work(tx));
 
   async function inTransaction(work) {
     await tx.exec("BEGIN IMMEDIATE");

@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform } from "react-native";
 import BackgroundService from "react-native-background-actions";
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/entities/queue";
 
 const ANDROID_13 = 33;
 const START_TIMEOUT_MS = 10_000;

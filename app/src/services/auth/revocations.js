@@ -1,4 +1,4 @@
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/entities/queue";
 
 const KEY = "revocations";
 // Secure storage takes about 2 KB a key.

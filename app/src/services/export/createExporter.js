@@ -1,4 +1,4 @@
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/entities/queue";
 import { createStore } from "@/services/store";
 import { writeExport } from "./writeExport";
 

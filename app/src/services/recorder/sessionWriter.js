@@ -1,8 +1,8 @@
 import { advanceRange } from "@/database/histogram";
 import { saveMinutes } from "@/database/minutes";
 import { insertPeaks } from "@/database/peaks";
+import { createQueue } from "@/entities/queue";
 import { createScorer, groupByMinute } from "@/entities/scorer";
-import { createQueue } from "@/services/queue";
 
 // Counted from the oldest unsaved sample to the newest reading. With the ring's slowest step, a kill then loses under 5 s.
 const SAVE_AFTER_MS = 4000;

@@ -1,4 +1,4 @@
-import { createQueue } from "@/services/queue";
+import { createQueue } from "@/entities/queue";
 
 const CLOCK_RETRY_MS = 1000;
 

@@ -1,7 +1,7 @@
 import { refreshStates, replaceState } from "@/database/syncStates";
+import { createQueue } from "@/entities/queue";
 import { obstacleOf, RECORD_TOPICS, scopeOf } from "@/entities/syncRules";
 import { BackendError } from "@/services/backend/errors";
-import { createQueue } from "@/services/queue";
 import { createBackOff } from "./backOff";
 import { uploadEverything } from "./upload";
 
