@@ -69,3 +69,23 @@ test("filters narrow the thread, and a search marks its hits and opens a passage
   await expect(app.field("courses.search.open")).toBeHidden();
   await expect(app.words(/cross term vanishes/).first()).toBeInViewport();
 });
+
+test("the thread keeps its place behind another screen, also when posts arrive meanwhile", async ({ openApp, server }) => {
+  const course = await createCourseOn(server);
+  await fill(course, 1, 70);
+  const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE);
+  await expect(cards(app, "Note 70.")).toBeInViewport();
+  await scrollTo(app, "Note 55.", -300);
+  const body = cards(app, "Note 55.").getByRole("button").first();
+  await body.hover();
+  const { y } = await cards(app, "Note 55.").boundingBox();
+
+  await body.click();
+  await expect(app.text("feedback.item.conversation")).toBeVisible();
+  await fill(course, 71, 73);
+  await writeComment(app, "My reply", "feedback.composer.reply");
+  await expect(app.text("feedback.delivery.sent")).toBeVisible();
+  await app.back();
+  await expect(cards(app, "Note 55.").first()).toContainText(app.t("feedback.item.replies", { count: 1 }));
+  await expect.poll(async () => (await cards(app, "Note 55.").first().boundingBox()).y).toBeCloseTo(y, -1);
+});

@@ -2,7 +2,7 @@ import { EDA_UNITS_PER_MICRO_S, MINUTE_MS } from "@els/core/samples/limits";
 import { createCurveBuilder } from "./curve";
 import { STRESS_WINDOW_MS, stressLevel } from "./stress";
 
-export const LIVE_SPAN_MS = 5 * MINUTE_MS;
+const LIVE_SPAN_MS = 5 * MINUTE_MS;
 
 /** The final samples of the last five minutes, in memory. */
 export function createLiveTrace() {
