@@ -133,3 +133,25 @@ for (const language of ["en", "de"]) {
     await inspect(app, "delete-server-data-done");
   });
 }
+
+test("after three retries sync shows as failed, and Retry gets it through", async ({ openApp, server }) => {
+  const app = await openApp({ now: Date.now() });
+  await joinStudy(app, []);
+  await app.openTab("Live");
+  await app.button("mood.log").click();
+  await saveMood(app);
+  await app.page.route("**/sync/*", (route) => route.fulfill({ status: 500 }));
+  await openSetting(app, "study.title");
+  await app.toggle("study.switches.syncEnabled.title").click();
+  for (const minutes of [1, 5, 15]) {
+    await expect(app.words(/^Sync didn't work/)).toBeVisible();
+    await Promise.all([app.page.waitForResponse("**/sync/*"), app.page.clock.fastForward(minutes * 60_000)]);
+  }
+  await expect(app.text("study.status.failed")).toBeVisible();
+  await inspect(app, "study-failed");
+
+  await app.page.unroute("**/sync/*");
+  await app.button("study.retry").click();
+  await expect(app.text("study.status.done")).toBeVisible();
+  expect(await onServer(server)).toMatchObject({ moods: 1 });
+});
