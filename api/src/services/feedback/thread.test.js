@@ -145,7 +145,7 @@ test("after any history, each copy equals the thread, and each student sees exac
     const course = await createTestCourse(api, ["A", "B", "C"]);
     const users = [course.teacher, ...course.students];
     const mirrors = users.map((user) => createMirror(course, user, 3));
-    const assignment = await course.assign();
+    let assignment = await course.assign();
     for (const [index, { act, user: who, target, visibility }] of steps.entries()) {
       const user = users[who];
       const seen = await mirrors[who].catchUp();
@@ -158,7 +158,8 @@ test("after any history, each copy equals the thread, and each student sees exac
       if (act === "remove" && own) await course.remove(user, own);
       if ((act === "hide" || act === "show") && comment) await course.set(course.teacher, "setHidden", comment, act === "hide");
       if (act === "meToo" && comment) await course.call(user, "setMeToo", { item: comment, body: { on: true } });
-      if (act === "erase" && who > 0) await api.db.$transaction((tx) => eraseFeedback(tx, user.id, api.clock.now()));
+      if (act === "erase") await api.db.$transaction((tx) => eraseFeedback(tx, user.id, api.clock.now()));
+      if (act === "erase" && who === 0) assignment = await course.assign();
     }
     const rows = await api.db.item.findMany({ where: { courseId: course.id }, orderBy: { position: "asc" } });
     for (const [who, user] of users.entries()) {
