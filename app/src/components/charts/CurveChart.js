@@ -10,7 +10,12 @@ export const CURVE_COLUMNS = 300;
 
 export const STRESS_AXIS = { ticks: [0, 25, 50, 75, 100], digits: 0 };
 
-export const clockAxis = (from, to, format) => ({ from, to, ticks: timeTicks(from, to, 6).map((value) => ({ value, label: format.time(value) })) });
+/** A span that holds no full minute is labelled in seconds. */
+export function clockAxis(from, to, format) {
+  const minutes = timeTicks(from, to, 6);
+  const [values, labelOf] = minutes.length > 0 ? [minutes, format.time] : [[...new Set([from, (from + to) / 2])], format.exactTime];
+  return { from, to, ticks: values.map((value) => ({ value, label: labelOf(value) })) };
+}
 
 /** Spans a fifth of the level at least, so that a calm signal looks calm. */
 function edaAxis({ low, high }) {
