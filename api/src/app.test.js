@@ -13,6 +13,13 @@ test("a bearer token names its user until it expires", async () => {
   expect(await api.call(user, "getMe")).toMatchObject({ status: 401, body: { ok: false, code: "unauthorized" } });
 });
 
+test("requests that arrive together each get their own token's user", async () => {
+  const users = await Promise.all(Array.from({ length: 10 }, () => api.createUser()));
+  const callers = users.flatMap((user) => [user, { accessToken: `unknown-${user.id}` }, user]);
+  const replies = await Promise.all(callers.map((caller) => api.call(caller, "getMe")));
+  expect(replies.map(({ body }) => body.data?.id)).toEqual(callers.map(({ id }) => id));
+});
+
 test("no token, an unknown token and a refresh token are refused", async () => {
   const { refreshToken } = await api.createUser();
   for (const user of [null, { accessToken: "unknown" }, { accessToken: refreshToken }]) expect((await api.call(user, "getMe")).status).toBe(401);

@@ -7,14 +7,14 @@ const DEFAULT_BODY_BYTES = 64 * 1024;
 /**
  * Serves each route of the table with the controller of the same name.
  *
- * A controller is `async ({ db, user, params, query, body, now, address, config, clock }) => data`. It may also be
+ * A controller is `async ({ ...context, user, params, query, body, now, address }) => data`. It may also be
  * `{ before, handle }`: `before(context)` returns a middleware that runs after the token is checked and before the body is read.
  */
 export function mountRoutes(routes, controllers, context) {
   const router = express.Router();
   const signedIn = bearer(context);
 
-  for (const route of Object.values(routes).filter(({ name }) => controllers[name])) {
+  for (const route of Object.values(routes)) {
     const { before, handle = controllers[route.name] } = controllers[route.name];
     const steps = [
       route.signedIn && signedIn,
