@@ -143,3 +143,10 @@ test("outside the demo, no one gets in without a password", async () => {
   expect((await attempt.submit({ demoAccount: "demo-teacher" })).status).toBe(400);
   expect(await attempt.submit({ username: "demo-teacher", password: "anything" })).toMatchObject(showing("wrongPassword"));
 });
+
+test("without TRUST_PROXY, a guesser can't claim another address", async () => {
+  const attempt = await app.begin({});
+  const statuses = [];
+  for (let n = 0; n < 9; n++) statuses.push((await attempt.submit({ username: "test-nobody", password: "a guess" }, `198.51.100.${n}`)).status);
+  expect(statuses).toEqual([...Array(8).fill(400), 429]);
+});
