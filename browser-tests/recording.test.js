@@ -148,7 +148,8 @@ test("acceptance 11: deleting a session lowers the week's total and keeps its mo
   await app.radio("analysis.day.name").click();
   await app.row("10:15–11:45").click();
   await expect(app.text("analysis.moods")).toBeVisible();
-  await app.button("analysis.delete").click();
+  await app.button("analysis.delete").press("Enter");
+  await expect(app.text("analysis.deleteTitle")).toBeFocused();
   await app.confirm("common.delete");
   await expect(app.text("analysis.byHour")).toBeVisible();
   await expect(app.row("10:15–11:45")).toHaveCount(0);

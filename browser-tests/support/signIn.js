@@ -1,5 +1,5 @@
 /** Presses the app's "Sign in" button, on the Feedback tab unless `here`, and returns the server's page in its popup. */
-export async function openSignInPage(app, { here = false } = {}) {
+async function openSignInPage(app, { here = false } = {}) {
   if (!here) await app.openTab("Feedback");
   const [popup] = await Promise.all([app.page.waitForEvent("popup"), app.button("account.signIn").click()]);
   return popup;

@@ -20,7 +20,10 @@ export function Sheet({ title, onClose, children }) {
         <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Surface mode="flat" style={[styles.panel, { borderColor: colors.outlineVariant }]}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="section">{title}</Text>
+              {/* A browser's focus starts here, so that a second Enter confirms nothing. */}
+              <Text variant="section" tabIndex={-1} style={{ outlineWidth: 0 }}>
+                {title}
+              </Text>
               {children}
             </ScrollView>
           </Surface>
