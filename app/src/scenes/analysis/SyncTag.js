@@ -1,6 +1,5 @@
 import { Tag } from "@/components/Tag";
 import { useWording } from "@/context/AppearanceContext";
-import { useSettings } from "@/hooks/useStore";
 
 const LOOKS = {
   local: { icon: "cellphone" },
@@ -9,10 +8,7 @@ const LOOKS = {
   failed: { icon: "cloud-alert-outline", tone: "error" },
 };
 
-/** With sync off everything new is local, which needs no label on each row. */
 export function SyncTag({ state, style }) {
   const { t } = useWording();
-  const { syncEnabled } = useSettings();
-  if (state === "local" && !syncEnabled) return null;
   return <Tag label={t(`study.states.${state}`)} style={style} {...LOOKS[state]} />;
 }
