@@ -114,7 +114,9 @@ test("a pasted lecture of 400,000 characters is offered as an import and arrives
   await app.field("compose.preview.find").fill("12999");
   await expect(app.words("This is sentence number 12999.")).toBeVisible();
   await app.button("compose.post").click();
-  await expect.poll(() => newest(course)).toMatchObject({ title: "Long" });
+  // Checking, storing and sending this much takes a busy machine a while.
+  await expect(app.text("feedback.delivery.sent")).toBeInViewport({ timeout: 90_000 });
+  expect(await newest(course)).toMatchObject({ title: "Long" });
   expect((await newestPassages(course)).map((passage) => passage.text).join(" ")).toBe(text);
 });
 

@@ -18,7 +18,6 @@ export function FeedbackScreen() {
       {user && environment.canRecord && (
         <RowGroup>
           <LinkRow
-            icon="lightbulb-outline"
             title={t("recommendations.title")}
             description={t("recommendations.hint")}
             onPress={() => navigation.navigate("Recommendations")}
