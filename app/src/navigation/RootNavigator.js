@@ -11,6 +11,8 @@ import { STACK_SCREENS } from "./screens";
 import { Tabs } from "./Tabs";
 
 const Stack = createStackNavigator();
+// The swipe back of iOS would otherwise begin up to 50 points in, and take a slider's drag from its left end.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, gestureResponseDistance: 20 };
 const HISTORY = historyFrom("Tabs");
 
 export function RootNavigator() {
@@ -26,7 +28,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} linking={HISTORY} documentTitle={{ formatter: () => t("common.appName") }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {settings.onboardedAt === null ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (
