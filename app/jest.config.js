@@ -3,6 +3,18 @@ process.env.TZ = "Europe/Berlin";
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
 
+const onPhone = (system) => ({
+  displayName: system,
+  preset: `jest-expo/${system}`,
+  testMatch: ["**/*.native.test.js"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|color|@miblanchard|@plussub))",
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -14,16 +26,7 @@ module.exports = {
       transformIgnorePatterns: ["/node_modules/(?!(.pnpm|@plussub))"],
       moduleNameMapper,
     },
-    {
-      displayName: "native",
-      preset: "jest-expo",
-      testRegex: "\\.native\\.test\\.js$",
-      transformIgnorePatterns: [
-        "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|color|@miblanchard|@plussub))",
-        "/node_modules/react-native-reanimated/plugin/",
-        "/node_modules/@react-native/babel-preset/",
-      ],
-      moduleNameMapper,
-    },
+    onPhone("ios"),
+    onPhone("android"),
   ],
 };

@@ -1,3 +1,4 @@
+import { importTranscriptFile } from "@els/core/transcripts/importTranscript";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { clearFiles, createFile } from "./files";
@@ -36,4 +37,10 @@ test("the copy of a picked file is deleted, also when it is refused", async () =
   getDocumentAsync.mockResolvedValue({ assets: [{ name: "lecture.vtt", uri: copy.uri }] });
   await expect(pickFile(({ name, size }) => Promise.reject(new Error(`${name} ${size}`)))).rejects.toThrow("lecture.vtt 3");
   expect(copy.exists).toBe(false);
+});
+
+test("Expo's TextDecoder, which phones use, refuses a transcript that isn't UTF-8", () => {
+  const inLatin1 = Uint8Array.from("Grüße aus der Vorlesung.", (letter) => letter.charCodeAt(0));
+  expect(TextDecoder).toBe(require("expo/src/winter/TextDecoder").TextDecoder);
+  expect(() => importTranscriptFile(inLatin1)).toThrow(expect.objectContaining({ code: "encoding" }));
 });
