@@ -18,6 +18,7 @@ export function createSessionWriter({ db, session, onRange, onSaved, onFailed })
   let range = null;
   let announcedTs = -Infinity;
   let failed = false;
+  let waitingSave = null;
 
   async function store(tx, samples) {
     for (const group of groupByMinute(samples)) {
@@ -33,6 +34,7 @@ export function createSessionWriter({ db, session, onRange, onSaved, onFailed })
   }
 
   async function saveUnsaved() {
+    waitingSave = null;
     if (failed || !unsaved.length) return;
     const samples = unsaved;
     unsaved = [];
@@ -50,7 +52,8 @@ export function createSessionWriter({ db, session, onRange, onSaved, onFailed })
 
   /** Resolves to whether everything so far is stored. */
   async function save() {
-    await enqueue(saveUnsaved);
+    // Every reading asks again while the disk is slow, and one waiting save serves them all.
+    await (waitingSave ??= enqueue(saveUnsaved));
     return !failed;
   }
 
