@@ -7,7 +7,7 @@ const count = z.int().min(0);
 const role = z.enum(["student", "teacher"]);
 const offsetMs = count.nullable();
 
-export const passage = z.object({ id, startMs: offsetMs, endMs: offsetMs, speaker: z.string().nullable(), text: z.string() });
+const passage = z.object({ id, startMs: offsetMs, endMs: offsetMs, speaker: z.string().nullable(), text: z.string() });
 
 /**
  * The words that a comment was made on. Teachers correct and remove passages for privacy, so the words of a `changed` passage

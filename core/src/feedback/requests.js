@@ -11,7 +11,7 @@ const filledText = (max) => text(max).refine(isFilled, "required");
 const inOurEra = (value) => value >= "1900" && value < "9000";
 
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime({ offset: true }).refine(inOurEra, "out_of_range");
+const instant = z.iso.datetime({ offset: true }).refine(inOurEra, "out_of_range");
 export const title = filledText(MAX_TITLE_CHARS);
 export const visibility = z.enum(["course", "anonymous", "teachers"]);
 

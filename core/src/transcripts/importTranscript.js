@@ -7,7 +7,7 @@ import { withoutHighlightSteps, withoutRolledLines } from "./repeatedCaptions.js
 import { withLabelledSpeakers } from "./speakerLabels.js";
 import { TranscriptError } from "./transcriptError.js";
 
-export { TRANSCRIPT_ERROR_CODES, TranscriptError } from "./transcriptError.js";
+export { TranscriptError } from "./transcriptError.js";
 
 const SIGNATURES = [
   ["%PDF-", "pdf"],

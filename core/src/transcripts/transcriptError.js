@@ -12,8 +12,6 @@ const MESSAGES = {
   timeRunsBack: ({ line }) => `The times jump back at line ${line}. Correct them, or import each recording on its own.`,
 };
 
-export const TRANSCRIPT_ERROR_CODES = Object.keys(MESSAGES);
-
 /** A refused import. Screens translate `code` with `details`; `line` counts from 1. */
 export class TranscriptError extends Error {
   constructor(code, details = {}) {
