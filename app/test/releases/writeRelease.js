@@ -1,5 +1,5 @@
 // Writes a phone's database as this release leaves it, and beside it what this release reads from it.
-// Run it once for each release, as docs/recording.md shows. The files of earlier releases never change.
+// Run it once for each release, as docs/testing.md shows. The files of earlier releases never change.
 import { readFileSync, writeFileSync } from "node:fs";
 import { MINUTE_MS } from "@els/core/samples/limits";
 import { DEMO_STUDY_CODE } from "@els/core/sync/studyCode";
