@@ -31,7 +31,7 @@ export default {
     offline: "This needs a connection. Try again when you are online.",
     unreachable: "The server doesn't answer. Check your connection and try again.",
     signed_out: "Please sign in first.",
-    storage_locked: "Your sign-in can't be read just now. Unlock the phone and try again.",
+    storage_locked: "Your sign-in can't be read just now. Unlock the phone and try again. If that doesn't help, sign out and in again.",
     aborted: "This was cancelled.",
     refused: "The server turned this down.",
     meTooRefused: "Your change to “Me too” was not saved. %{reason}",
@@ -70,7 +70,8 @@ export default {
     offline: "Dafür ist eine Verbindung nötig. Versuchen Sie es erneut, wenn Sie online sind.",
     unreachable: "Der Server antwortet nicht. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.",
     signed_out: "Bitte melden Sie sich zuerst an.",
-    storage_locked: "Ihre Anmeldung ist gerade nicht lesbar. Entsperren Sie das Telefon und versuchen Sie es erneut.",
+    storage_locked:
+      "Ihre Anmeldung ist gerade nicht lesbar. Entsperren Sie das Telefon und versuchen Sie es erneut. Hilft das nicht, melden Sie sich ab und wieder an.",
     aborted: "Das wurde abgebrochen.",
     refused: "Der Server hat das abgelehnt.",
     meTooRefused: "Ihre Änderung an „Ich auch“ wurde nicht gespeichert. %{reason}",

@@ -92,6 +92,24 @@ test("tokens that were refreshed while the keychain was locked are saved later",
   expect((await getMe(phone)).id).toBe(phone.user.id);
 });
 
+test("entries that can never be decrypted block neither a new sign-in, its revocation nor deleting all local data", async () => {
+  const phone = await signedInPhone();
+  const { keychain } = phone;
+  keychain.values.set("revocations", ["old"]);
+  keychain.read = () => Promise.reject(new Error("Could not decrypt the value."));
+  await phone.restart();
+  expect((await getMe(phone)).code).toBe("storage_locked");
+
+  await phone.account.signOut();
+  const again = await server.createUser(phone.user);
+  await phone.signIn(again);
+  expect((await getMe(phone)).id).toBe(phone.user.id);
+
+  await phone.account.forget();
+  expect(keychain.values.size).toBe(0);
+  await eventually(async () => !(await isAccepted(again)));
+});
+
 test("a token left by an earlier install signs nobody in", async () => {
   const { keychain } = await signedInPhone();
   const reinstalled = await startTestPhone(server, { keychain });

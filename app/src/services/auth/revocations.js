@@ -11,6 +11,8 @@ export function createRevocations({ storage, oauth, connection }) {
   const inMemory = new Set();
 
   const readStored = async () => (await storage.read(KEY)) ?? [];
+  // On Android an entry can stay unreadable for good, and must hold up nothing else.
+  const readWhatOpens = () => readStored().catch(() => []);
   const changeStored = (change) =>
     onStorage(async () => {
       const tokens = change(await readStored()).slice(-MOST_KEPT);
@@ -18,11 +20,11 @@ export function createRevocations({ storage, oauth, connection }) {
     });
 
   async function revokeAll() {
-    const stored = await onStorage(readStored);
+    const stored = await onStorage(readWhatOpens);
     for (const token of [...stored, ...inMemory]) {
       await oauth.revoke(token).catch((error) => error.refused || Promise.reject(error));
-      await changeStored((tokens) => tokens.filter((each) => each !== token));
       inMemory.delete(token);
+      if (stored.includes(token)) await changeStored((tokens) => tokens.filter((each) => each !== token));
     }
   }
 
@@ -38,9 +40,9 @@ export function createRevocations({ storage, oauth, connection }) {
     },
     /** Leaves no token in storage. Those that wait are still revoked if a network comes before the app is closed. */
     emptyStorage: () =>
-      changeStored((tokens) => {
-        tokens.forEach((token) => inMemory.add(token));
-        return [];
+      onStorage(async () => {
+        (await readWhatOpens()).forEach((token) => inMemory.add(token));
+        await storage.remove(KEY);
       }),
   };
 }
