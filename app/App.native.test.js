@@ -6,7 +6,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { DeviceEventEmitter, Linking } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Linking } from "react-native";
 import { answer, goBack, labelled, openTab, press, see, t, type, visited } from "@test/phone/user";
 import { withRealServer } from "@test/realServer";
 
@@ -16,10 +16,12 @@ const server = withRealServer({ demo: true });
 // React Navigation still looks for the first. The second comes from the made-up layout.
 const LIBRARY_NOTICE = /^InteractionManager has been deprecated|^LegendList bootstrap initial scroll/;
 const complaints = [];
+const STUDY_CONTACT = "Test study team, study@example.org";
 
 beforeAll(async () => {
   for (const level of ["warn", "error"]) jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(" ")));
   process.env.EXPO_PUBLIC_BACKEND_URL = server.url;
+  process.env.EXPO_PUBLIC_STUDY_CONTACT = STUDY_CONTACT;
   const App = require("./App").default;
   await renderAsync(<App />);
 });
@@ -56,6 +58,7 @@ test("onboarding leads to Devices, and Android's Back goes one step back", async
     await press("common.next");
   }
   await press("common.next");
+  await see(new RegExp(STUDY_CONTACT));
   await press("consent.agree");
   await press("onboarding.allowBluetooth");
   await see("devices.scan");
@@ -82,6 +85,10 @@ test("a ring is paired, and a recording with a mood entry outlasts a dropped con
   const slider = await labelled("mood.valence.question");
   fireEvent(slider, "accessibilityAction", { preventDefault() {}, nativeEvent: { actionName: "increment" } });
   await press("mood.activityNames.lecture", "radio");
+  await press("common.save");
+  await see("mood.errors.place");
+  const announced = AccessibilityInfo.announceForAccessibilityWithOptions;
+  if (!phone.android) await waitFor(() => expect(announced).toHaveBeenCalledWith(t("mood.errors.place"), { queue: true }));
   await press("mood.placeNames.campus", "radio");
   await press("common.save");
   await see("mood.saved");
@@ -116,6 +123,7 @@ test("Analysis shows the session, and Export shares its samples", async () => {
 test("a student signs in and joins the study", async () => {
   await openTab("Settings");
   await press("consent.title");
+  await see(new RegExp(STUDY_CONTACT));
   await goBack();
   await press("account.title");
   await signIn("demo-student-1");

@@ -1,4 +1,5 @@
 import { useColors } from "@/context/AppearanceContext";
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { TYPE } from "@/theme/fonts";
 import { CONTROL_HEIGHT, RADIUS } from "@/theme/sizes";
 import { Stack } from "./Stack";
@@ -6,6 +7,7 @@ import { Text } from "./Text";
 
 /** A label above any input, and its error or hint below. */
 export function Field({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <Stack gap={6}>
       {label ? <Text variant="strong">{label}</Text> : null}
