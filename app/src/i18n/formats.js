@@ -21,7 +21,8 @@ export function createFormats(language, t) {
     number(value, digits = 0) {
       if (value === null) return "–";
       numberFormats[digits] ??= new Intl.NumberFormat(language, { minimumFractionDigits: digits, maximumFractionDigits: digits });
-      return numberFormats[digits].format(value);
+      // Left to itself, Hermes on iOS rounds a half to the even digit, and a mean of 2.25 would differ between phones.
+      return numberFormats[digits].format(Math.round(value * 10 ** digits) / 10 ** digits);
     },
 
     duration(minutes) {
