@@ -14,7 +14,7 @@ import { CommentComposer } from "@/scenes/feedback/items/CommentComposer";
 import { ItemCard } from "@/scenes/feedback/items/ItemCard";
 import { CardList } from "./CardList";
 import { CourseMenu } from "./CourseMenu";
-import { ListRow } from "./ListRow";
+import { ListRow, OnlyRow } from "./ListRow";
 import { ThreadBar } from "./ThreadBar";
 import { ThreadList } from "./ThreadList";
 import { UnsentList } from "./UnsentList";
@@ -54,7 +54,7 @@ function Thread({ course }) {
 
   function body() {
     if (filter === "unsent") return <UnsentList course={course} onShowThread={showAll} />;
-    if (filter === "pinned") return pinned.length ? <CardList data={pinned} renderItem={renderPinned} /> : <ListRow first>{noMatch}</ListRow>;
+    if (filter === "pinned") return pinned.length ? <CardList data={pinned} renderItem={renderPinned} /> : <OnlyRow>{noMatch}</OnlyRow>;
     if (filter === "all") return <ThreadList key={filter} ref={list} course={course} empty={<EmptyThread course={course} />} />;
     return <ThreadList key={filter} ref={list} course={course} kind={filter} empty={noMatch} />;
   }

@@ -1,3 +1,4 @@
+import { ScrollView } from "react-native";
 import { Stack } from "@/components/Stack";
 import { COLUMN } from "@/theme/sizes";
 
@@ -7,5 +8,14 @@ export function ListRow({ first, children }) {
     <Stack gap={8} style={[COLUMN, { paddingHorizontal: 12, paddingVertical: 4 }, first && { marginTop: 8 }]}>
       {children}
     </Stack>
+  );
+}
+
+/** Stands in place of an empty list, and scrolls as the list would. */
+export function OnlyRow({ children }) {
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <ListRow first>{children}</ListRow>
+    </ScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { Loaded } from "@/components/Loaded";
 import { useServices } from "@/context/ServicesContext";
 import { useFeedback } from "@/hooks/useFeedback";
 import { NotLoaded } from "@/scenes/feedback/courses/NotLoaded";
-import { ListRow } from "./ListRow";
+import { ListRow, OnlyRow } from "./ListRow";
 import { ThreadItems } from "./ThreadItems";
 import { firstWindow, newerWindow, olderWindow, queryOf } from "./threadWindow";
 
@@ -25,7 +25,7 @@ function Window({ ref, course, kind, opening, empty, onRestart }) {
         <Loaded query={query} />
       </ListRow>
     );
-  if (!page.items.length) return <ListRow first>{page.complete ? empty : <NotLoaded />}</ListRow>;
+  if (!page.items.length) return <OnlyRow>{page.complete ? empty : <NotLoaded />}</OnlyRow>;
   return (
     <ThreadItems
       ref={ref}
