@@ -46,15 +46,19 @@ export async function createTestCourse(api, studentNames = ["Student A", "Studen
   };
 }
 
-/** A client's copy of a course, kept by the change feed alone. `catchUp()` resolves to its items, oldest first. */
+/** A client's copy of a course, kept by the change feed alone. `catchUp()` resolves to its items, oldest first; `resets` counts its fresh starts. */
 export function createMirror(course, user, limit) {
   const items = new Map();
   let cursor;
   return {
+    resets: 0,
     async catchUp() {
       for (let more = true; more;) {
         const changes = await course.data(user, "listChanges", { query: { cursor, limit } });
-        if (changes.reset) items.clear();
+        if (changes.reset) {
+          items.clear();
+          this.resets++;
+        }
         for (const item of changes.items) items.set(item.id, item);
         for (const id of changes.removed) items.delete(id);
         ({ cursor, more } = changes);

@@ -1,7 +1,7 @@
 import { ApiError } from "@els/core/api/errors";
 import pLimit from "p-limit";
 
-// A viewer is `{ id, role, courseId }`: a user with their role in one course.
+// A viewer is `{ id, role, courseId, erasedAt }`: a user with their role in one course, and the time of their last "all my data", if any.
 
 export const TEACHERS = "teachers";
 export const WHOLE_COURSE = "course";
@@ -13,8 +13,9 @@ export const membershipKey = (courseId, userId) => ({ courseId_userId: { courseI
 
 export async function findViewer(db, courseId, userId) {
   const [membership] = await db.$queryRaw`
-    SELECT role FROM "Membership" WHERE "courseId" = ${courseId}::uuid AND "userId" = ${userId}::uuid AND status = 'active'`;
-  return membership ? { id: userId, role: membership.role, courseId } : null;
+    SELECT role, (SELECT "erasedAt" FROM "FeedbackErasure" WHERE "userId" = ${userId}::uuid) AS "erasedAt"
+    FROM "Membership" WHERE "courseId" = ${courseId}::uuid AND "userId" = ${userId}::uuid AND status = 'active'`;
+  return membership ? { id: userId, courseId, ...membership } : null;
 }
 
 export async function requireViewer(db, courseId, userId) {

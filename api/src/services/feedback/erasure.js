@@ -35,11 +35,16 @@ async function eraseInCourse(write, userId) {
   while ((await tx.item.deleteMany({ where: { ...own, replies: { none: {} } } })).count > 0);
   await tx.$executeRaw`
     DELETE FROM "ItemEdit" e USING "Item" i WHERE i.id = e."itemId" AND i."authorId" = ${userId}::uuid AND i."courseId" = ${courseId}::uuid`;
+  // These would tell how many private posts there were. The user's phones start over instead of reading them.
+  await tx.feedEntry.deleteMany({ where: { courseId, audience: userId, present: false } });
 }
 
 /** Removes all of a user's feedback texts inside the caller's transaction. Writes that were queued before `now` are refused from then on. */
 export async function eraseFeedback(tx, userId, now) {
-  await tx.feedbackErasure.upsert({ where: { userId }, create: { userId, erasedAt: now }, update: { erasedAt: now } });
+  // Cursors tell a new erasure by its time, so that rises even if the server's clock doesn't.
+  await tx.$executeRaw`
+    INSERT INTO "FeedbackErasure" AS e ("userId", "erasedAt") VALUES (${userId}::uuid, ${now.toISOString()}::timestamptz)
+    ON CONFLICT ("userId") DO UPDATE SET "erasedAt" = GREATEST(excluded."erasedAt", e."erasedAt" + interval '1 millisecond')`;
   // Courses are locked in one order, so that two erasures cannot wait for each other.
   const memberships = await tx.membership.findMany({ where: { userId }, orderBy: { courseId: "asc" } });
   for (const { courseId } of memberships) await eraseInCourse({ tx, courseId, stamp: await lockCourse(tx, courseId), now }, userId);

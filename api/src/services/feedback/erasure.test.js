@@ -37,6 +37,46 @@ test("a student's texts go from every table and phone, and others' replies stay 
   expect(await api.db.item.count({ where: { authorId: student.id } })).toBe(1);
 });
 
+test.each([1, 200])("the user's other phones start over once for each deletion and nobody else's does, at %i changes a page", async (limit) => {
+  const course = await createTestCourse(api);
+  const [student, classmate] = course.students;
+  const assignment = await course.assign({ dueAt: "2026-11-01T00:00:00Z" });
+  await course.extend(assignment, student, "2026-12-01T00:00:00Z");
+  await course.comment(classmate, null, "Older than every deletion");
+  await course.comment(course.teacher, await course.submit(student, assignment), "Feedback");
+  const users = [student, classmate, course.teacher];
+  const mirrors = users.map((user) => createMirror(course, user, limit));
+  async function resetsAfterCatchingUp() {
+    for (const [index, user] of users.entries()) expect(await mirrors[index].catchUp()).toEqual(await course.thread(user));
+    return mirrors.map(({ resets }) => resets);
+  }
+
+  // The server's clock stands still throughout.
+  for (const deletions of [1, 2]) {
+    await course.submit(student, assignment);
+    await course.comment(student, null, "Private", { visibility: "teachers" });
+    expect(await resetsAfterCatchingUp()).toEqual([deletions - 1, 0, 0]);
+    await erase(student);
+    expect(await resetsAfterCatchingUp()).toEqual([deletions, 0, 0]);
+    expect(await resetsAfterCatchingUp()).toEqual([deletions, 0, 0]);
+    // The teacher's reply and the placeholder above it.
+    expect(await api.db.feedEntry.findMany({ where: { audience: student.id } })).toMatchObject([{ present: true }, { present: true }]);
+  }
+});
+
+test("a deletion that empties the thread resets once, and a copy begun after it never", async () => {
+  const course = await createTestCourse(api);
+  const [student] = course.students;
+  const changesSince = ({ cursor }) => course.data(student, "listChanges", { query: { cursor } });
+  await course.comment(student, null, "Private", { visibility: "teachers" });
+  const before = await course.data(student, "listItems");
+  await erase(student);
+
+  const restart = await changesSince(before);
+  expect(restart).toMatchObject({ reset: true, items: [], more: false });
+  for (const page of [restart, await course.data(student, "listItems")]) expect(await changesSince(page)).toMatchObject({ reset: false });
+});
+
 test("a teacher learns which courses lose material, and their students keep their work", async () => {
   const course = await createTestCourse(api);
   const [student, classmate] = course.students;

@@ -51,7 +51,10 @@ function audiencesOfItem(item, seeingReplies) {
   return [...seeingReplies].filter((audience) => audience === TEACHERS || !item.readers || item.readers.includes(audience));
 }
 
-/** Writes the entries of `items`, which hold replies before their parents. Those of `changedIds` get a new stamp even where they were present. */
+/**
+ * Writes the entries of `items`, which hold replies before their parents. Those of `changedIds` get a new stamp even where they were present.
+ * A withdrawn entry loses its position, which would tell when an erased item was posted.
+ */
 async function place(write, items, changedIds) {
   const { tx, courseId, stamp } = write;
   const seeingReplies = await replyAudiences(write, items);
@@ -65,7 +68,7 @@ async function place(write, items, changedIds) {
     WITH wanted AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(entries)}::text::json) AS w("itemId" uuid, audience text, position bigint)
     ), withdrawn AS (
-      UPDATE "FeedEntry" SET present = false, stamp = ${stamp}
+      UPDATE "FeedEntry" SET present = false, stamp = ${stamp}, position = 0
       WHERE "itemId" = ANY(${items.map((item) => item.id)}::uuid[]) AND "courseId" = ${courseId}::uuid AND present
         AND ("itemId", audience) NOT IN (SELECT "itemId", audience FROM wanted)
     )

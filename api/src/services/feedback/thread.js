@@ -6,15 +6,21 @@ import { viewItems } from "./viewing.js";
 
 const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 const START = { stamp: 0n, itemId: LAST_ID };
-const CURSOR = /^(student|teacher)\.(\d{1,18})(?:\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}))?$/;
+const CURSOR = /^((?:student|teacher)(?:-\d{1,15})?)\.(\d{1,18})(?:\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}))?$/;
+
+/**
+ * A copy must start over after a change of role, and after its owner's erasure, which leaves no word of the private items that it removed.
+ * The viewer is read before the feed, so a reply that an erasure overtakes still carries the old era.
+ */
+const eraOf = ({ role, erasedAt }) => (erasedAt ? `${role}-${erasedAt.getTime()}` : role);
 
 /** A cursor names an item only where a page ends amid the changes of one write. */
-const cursorAt = (viewer, stamp, itemId) => `${viewer.role}.${stamp}${itemId ? `.${itemId}` : ""}`;
+const cursorAt = (viewer, stamp, itemId) => `${eraOf(viewer)}.${stamp}${itemId ? `.${itemId}` : ""}`;
 
 function readCursor(cursor) {
-  const [, role, stamp, itemId = LAST_ID] = CURSOR.exec(cursor) ?? [];
-  if (!role) throw new ApiError("invalid_request", "query.cursor: This is not a cursor from this server.");
-  return { role, stamp: BigInt(stamp), itemId };
+  const [, era, stamp, itemId = LAST_ID] = CURSOR.exec(cursor) ?? [];
+  if (!era) throw new ApiError("invalid_request", "query.cursor: This is not a cursor from this server.");
+  return { era, stamp: BigInt(stamp), itemId };
 }
 
 async function newestStamp(db, viewer) {
@@ -49,7 +55,7 @@ export async function listItems(db, viewer, { before = Number.MAX_SAFE_INTEGER, 
 
 export async function listChanges(db, viewer, { cursor, limit }) {
   const given = cursor ? readCursor(cursor) : null;
-  const reset = given !== null && given.role !== viewer.role;
+  const reset = given !== null && given.era !== eraOf(viewer);
   const from = given && !reset ? given : START;
   const entries = await db.$queryRaw`
     SELECT f.* FROM unnest(${audiencesOf(viewer)}::text[]) AS a(name), LATERAL (

@@ -4,6 +4,7 @@ import { dropRequest } from "@test/faultyLine";
 import { withRealServer } from "@test/realServer";
 import { createStandIn } from "@test/stand-in/standIn";
 import { startTestClass } from "@test/testClass";
+import { startTestPhone } from "@test/testPhone";
 
 const comment = (body, more) => ({ kind: "comment", body, ...more });
 let course, courseId, teacher, student;
@@ -118,6 +119,30 @@ describe("against the real API", () => {
     await classmate.sync();
     expect(await bodiesOn(classmate)).toEqual(["Private"]);
     expect((await classmate.feedback.course(courseId)).role).toBe("teacher");
+  });
+
+  test("a second phone drops what its user had deleted, also a post whose receipt comes afterwards", async () => {
+    await course.publish(teacher, comment("Stays"));
+    await course.publish(student, comment("Private", { visibility: "teachers" }));
+    const second = await startTestPhone(server, { user: student.user });
+    await second.sync();
+    expect(await bodiesOn(second)).toEqual(["Stays", "Private"]);
+    const gate = second.line.hold(/^POST .*items$/, { afterServer: true });
+    await second.feedback.post(courseId, comment("Under way", { visibility: "teachers" }));
+    await gate.reached;
+
+    await student.backend.call(student.user.id, "deleteAllData");
+    const restart = new Promise((resolve) => second.db.onChange(async () => (await bodiesOn(second)).includes("Private") || resolve()));
+    const close = second.feedback.watchCourse(courseId);
+    await restart;
+    close();
+    gate.release();
+    await second.sync();
+    expect(await bodiesOn(second)).toEqual(["Stays"]);
+
+    await course.publish(student, comment("Afterwards", { visibility: "teachers" }));
+    await second.sync();
+    expect(await bodiesOn(second)).toEqual(["Stays", "Afterwards"]);
   });
 
   test("a course list that was asked for before leaving doesn't bring the course back", async () => {
