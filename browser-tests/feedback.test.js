@@ -202,12 +202,13 @@ test("refused posts keep their text, and can be retried, edited or discarded", a
 test("work written in time and delivered late shows the teacher both times", async ({ openApp, server }) => {
   const course = await createCourseOn(server);
   const at = (time) => `2040-03-05T${time}:00Z`;
-  const teacher = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { timezoneId: "Asia/Tokyo" });
   const assignment = await course.assign({ dueAt: at("09:00") });
   await server.setClock(at("10:15"));
   await course.submit(course.students[0], assignment, { body: "From the basement", writtenAt: at("08:30"), sentAt: at("10:15") });
   await server.setClock(Date.now());
 
+  // Only now: a poll in 2040 would find the sign-in expired.
+  const teacher = await enterCourse(openApp, "Demo Teacher", TEST_COURSE, { timezoneId: "Asia/Tokyo" });
   await openCard(teacher, "From the basement");
   await expect(cards(teacher, "From the basement")).toContainText(
     /Received late, Mon, 5 Mar 2040, 19:15.*Written Mon, 5 Mar 2040, 17:30.*Due .*18:00/s,

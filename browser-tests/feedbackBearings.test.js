@@ -42,7 +42,7 @@ test("the browser's Back goes back one screen, keeps a draft, and asks about uns
   await choose(app, "courses.menu", "courses.manage");
   await app.field("courses.name").fill("Another title");
   await app.page.goBack();
-  await expect(app.text("common.discard.body")).toBeFocused();
+  await expect(app.text("common.discard.title")).toBeFocused();
   await app.confirm("common.discard.keep");
   await expect(app.field("courses.name")).toHaveValue("Another title");
   await app.page.goBack();

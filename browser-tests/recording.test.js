@@ -69,6 +69,8 @@ test("acceptance 3: a tapped ring is saved, and Live redraws at least once a sec
   await expect(gauge(app)).toHaveAccessibleName(/\d µS/);
 
   await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 3000));
+  // The jump may have left a single sample, which draws no line.
+  await app.page.clock.runFor(2000);
   for (let second = 0; second < 5; second++) {
     const before = await curve(app).getAttribute("d");
     await app.page.clock.runFor(1000);

@@ -32,8 +32,7 @@ export function PromptProvider({ children }) {
       {children}
       {question && (
         <Sheet title={question.title} onClose={() => answer(false)}>
-          {/* Takes a browser's first focus, so that a second Enter can't confirm unread. */}
-          <Text tabIndex={-1}>{question.body}</Text>
+          <Text>{question.body}</Text>
           <Button tone={question.destructive ? "error" : "primary"} label={question.confirmLabel} onPress={() => answer(true)} />
           <Button kind="outlined" label={question.cancelLabel} onPress={() => answer(false)} />
         </Sheet>
