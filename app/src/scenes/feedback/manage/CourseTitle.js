@@ -25,7 +25,7 @@ export function CourseTitle({ course }) {
   const [rename, busy] = useAction(async () => {
     if (!changed || error) return;
     await feedback.renameCourse(course.id, title);
-    setTyped(null);
+    setTyped((latest) => (latest === typed ? null : latest));
     notify(t("teaching.renamed"));
   }, "errors");
 
