@@ -11,8 +11,8 @@ import { requestLog } from "./middlewares/requestLog.js";
 import { noStore, securityHeaders } from "./middlewares/securityHeaders.js";
 
 /**
- * Builds the HTTP app from `{ db, runPrepared, clock, config, log, passwords, uploads }`. It keeps no account or course state, so
- * several can share a database.
+ * Builds the HTTP app from `{ db, runPrepared, clock, config, log, passwords, uploads, largePosts }`. It keeps no account or
+ * course state, so several can share a database.
  */
 export function createApp(context) {
   const { db, config, log } = context;

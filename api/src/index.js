@@ -6,6 +6,7 @@ import { seedDemo } from "./demo/seed.js";
 import { startHousekeeping } from "./housekeeping.js";
 import { drain, listenForExpress } from "./httpServer.js";
 import { createLog } from "./log.js";
+import { createLargePostQueue } from "./middlewares/largePosts.js";
 import { createUploadQueue } from "./middlewares/uploadQueue.js";
 import { openChannel } from "./operator/channel.js";
 import { runCommand } from "./operator/commands.js";
@@ -32,7 +33,7 @@ export async function startServer(settings, { clock = systemClock, log = createL
     const config = { ...settings, port: server.address().port };
     const uploads = createUploadQueue();
     server.on("connection", uploads.giveWay);
-    serve(createApp({ db, runPrepared, clock, config, log, passwords, uploads }));
+    serve(createApp({ db, runPrepared, clock, config, log, passwords, uploads, largePosts: createLargePostQueue() }));
 
     if (!config.databaseUrl) closers.push(await openChannel(config.dataDir, (order) => runCommand(order, { database, clock, config })));
     return { db, config, url: originsOf(config)[0], close };

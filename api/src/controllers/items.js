@@ -9,6 +9,7 @@ import { requireItem } from "../services/feedback/viewing.js";
 import { asTeacher, callOf, reading, writing } from "./inCourse.js";
 
 const toggling = (flag) => writing((write, { params, body }) => toggle(write, params.itemId, flag, body.on));
+const queuedIfLarge = (handle) => ({ before: ({ largePosts }) => largePosts, handle });
 
 export const itemControllers = {
   listItems: reading(({ db, viewer }, { query }) => listItems(db, viewer, query)),
@@ -19,8 +20,8 @@ export const itemControllers = {
   getPassages: reading(({ db, viewer }, { params }) => fullText(db, viewer, params.itemId)),
   getEarlierTexts: reading(({ db, viewer }, { params }) => earlierTexts(db, viewer, params.itemId)),
   getRoster: reading(asTeacher(({ db, viewer }, { params }) => rosterOf(db, viewer, params.itemId))),
-  createItem: (request) => createItem(request.db, callOf(request), request.body),
-  editItem: writing((write, { params, body }) => editItem(write, params.itemId, body)),
+  createItem: queuedIfLarge((request) => createItem(request.db, callOf(request), request.body)),
+  editItem: queuedIfLarge(writing((write, { params, body }) => editItem(write, params.itemId, body))),
   deleteItem: writing((write, { params }) => deleteItem(write, params.itemId)),
   setExtension: writing(asTeacher((write, { params, body }) => setExtension(write, params.itemId, body))),
   setMeToo: writing((write, { params, body }) => setMeToo(write, params.itemId, body)),
