@@ -64,9 +64,9 @@ model ResetLink {
   user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
 }
 
-/// Recent wrong guesses of one kind, under a hash of who guessed what.
+/// What was lately spent of one rate limit (wrong guesses, or posted bytes), under a hash of whose it is.
 model GuessCount {
   key       String   @id
-  /// When the last counted guess is forgotten.
+  /// When all of it is forgotten.
   drainedAt DateTime @db.Timestamptz(3)
 }

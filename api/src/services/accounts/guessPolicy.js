@@ -1,6 +1,7 @@
 import ipaddr from "ipaddr.js";
 import { MINUTE } from "../../clock.js";
-import { countGuess, limitGuesses, waitMs } from "./guessLimit.js";
+import { spend, waitMs } from "../bucket.js";
+import { limitGuesses } from "./guessLimit.js";
 
 export const PAUSE_MS = 2000;
 
@@ -22,7 +23,7 @@ function guessFromNetwork({ db, clock }, network, limits, guess) {
   return limitGuesses(db, { limits: [...limits, flood], now }, async () => {
     if ((await waitMs(db, suspicion, now)) > 0) await clock.sleep(PAUSE_MS);
     const result = await guess();
-    if (!result) await countGuess(db, suspicion, now);
+    if (!result) await spend(db, suspicion, now);
     return result;
   });
 }

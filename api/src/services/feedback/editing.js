@@ -5,6 +5,7 @@ import { MAX_SUBMISSION_EDITS } from "@els/core/feedback/limits";
 import { refusalToChange } from "@els/core/feedback/permissions";
 import { hasText } from "@els/core/feedback/requests";
 import { enforce } from "./access.js";
+import { bytesOf, spendAllowance } from "./allowance.js";
 import { blankItems, contentColumns, refuseIfErased, wordingOf } from "./content.js";
 import { announceSubmissions } from "./deadlines.js";
 import { replacePassages, storedText } from "./passages.js";
@@ -19,9 +20,12 @@ async function rewrite(write, item, input) {
   const { tx, now } = write;
   const { passages } = await storedText(tx, item.id);
   const newPassages = input.passages !== undefined && !isDeepStrictEqual(input.passages, passages);
-  if (!newPassages && isDeepStrictEqual(wordingOf(input), wordingOf(item))) return false;
+  const differs = newPassages || !isDeepStrictEqual(wordingOf(input), wordingOf(item));
+  const keepsEarlierText = differs && item.kind === "submission";
+  await spendAllowance(write, bytesOf(input, input.passages ?? passages) - (keepsEarlierText ? 0 : bytesOf(item, passages)));
+  if (!differs) return false;
 
-  if (item.kind === "submission") {
+  if (keepsEarlierText) {
     const { id: itemId, revision, body, updatedAt: receivedAt, writtenAt } = item;
     if (revision > MAX_SUBMISSION_EDITS) throw new ApiError("too_many_edits", `A submission can be edited ${MAX_SUBMISSION_EDITS} times.`);
     await tx.earlierText.create({ data: { itemId, revision, body, passages, receivedAt, writtenAt }, select: { itemId: true } });

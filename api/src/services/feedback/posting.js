@@ -5,6 +5,7 @@ import { MAX_REPLY_DEPTH } from "@els/core/feedback/limits";
 import { refusalToCreate } from "@els/core/feedback/permissions";
 import { isQuestion } from "@els/core/feedback/questions";
 import { enforce, writeInCourse } from "./access.js";
+import { bytesOf, spendAllowance } from "./allowance.js";
 import { contentColumns, refuseIfErased } from "./content.js";
 import { anchorOf, insertPassages } from "./passages.js";
 import { lineageOf, publishNew } from "./publishing.js";
@@ -47,6 +48,7 @@ async function insertItem(write, input) {
     ...contentColumns(input, now),
     ...(await anchorOf(tx, parent, input.passage)),
   };
+  await spendAllowance(write, bytesOf(input, input.passages) + Buffer.byteLength(data.quote ?? ""));
   await tx.item.create({ data, select: { id: true } });
   await insertPassages(tx, input.id, input.passages ?? []);
   await publishNew(write, data, ancestors);
