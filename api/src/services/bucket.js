@@ -1,4 +1,5 @@
 import { ApiError } from "@els/core/api/errors";
+import { HOUR, later } from "../clock.js";
 import { hashOf } from "./accounts/secrets.js";
 
 // A limit is `{ key, burst, refillMs }`: `burst` units at once, then one for every `refillMs`. Its one row holds the time at which all
@@ -16,11 +17,14 @@ export async function waitMs(db, limit, now, units = 1) {
 /** Spends `units`, unless fewer are left. Returns whether it did. */
 export async function spend(db, limit, now, units = 1) {
   const step = intervalOf(limit, units);
-  const full = new Date(now.getTime() + (limit.burst - units) * limit.refillMs).toISOString();
+  const full = later(now, (limit.burst - units) * limit.refillMs).toISOString();
+  // Only a clock that was wrong leaves a count this far ahead. It starts afresh, or it would lock its owner out for as long as the error.
+  const impossible = later(now, limit.burst * limit.refillMs + HOUR).toISOString();
   const counted = await db.$executeRaw`
     INSERT INTO "GuessCount" AS g VALUES (${rowKey(limit)}, ${now.toISOString()}::timestamptz + ${step}::interval)
-    ON CONFLICT ("key") DO UPDATE SET "drainedAt" = GREATEST(g."drainedAt" + ${step}::interval, EXCLUDED."drainedAt")
-    WHERE g."drainedAt" <= ${full}::timestamptz`;
+    ON CONFLICT ("key") DO UPDATE SET "drainedAt" = GREATEST(
+      CASE WHEN g."drainedAt" <= ${full}::timestamptz THEN g."drainedAt" + ${step}::interval END, EXCLUDED."drainedAt")
+    WHERE g."drainedAt" <= ${full}::timestamptz OR g."drainedAt" > ${impossible}::timestamptz`;
   return counted === 1;
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "@jest/globals";
 import { startTestApi } from "../../../test/testApi.js";
 import { createTestCourse } from "../../../test/testCourse.js";
+import { DAY } from "../../clock.js";
 import { spendAllowance } from "./allowance.js";
 
 const KB = 1024;
@@ -45,6 +46,17 @@ test("short posts count too, also in parallel, and deleting needs no allowance",
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429, 429]);
   await course.remove(student, (await course.thread(student))[0]);
   expect(await course.thread(student)).toHaveLength(2);
+});
+
+test("a server clock that was far ahead locks nobody out once it is right again", async () => {
+  const course = await createTestCourse(api);
+  const [student] = course.students;
+  api.clock.advance(100 * DAY);
+  await leave(student, 0);
+  api.clock.advance(-100 * DAY);
+  await leave(student, 2);
+  await course.comment(student, null, "Fits");
+  await expect(course.comment(student, null, "Too much")).rejects.toThrow("429");
 });
 
 test("an edit weighs what it adds: little for a correction, and a whole copy for a submission, whose earlier text stays", async () => {
