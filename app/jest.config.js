@@ -23,7 +23,7 @@ module.exports = {
       testEnvironment: "node",
       testRegex: "(?<!\\.native)\\.test\\.js$",
       transform: { "\\.js$": ["babel-jest", { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
-      transformIgnorePatterns: ["/node_modules/(?!(.pnpm|@plussub))"],
+      transformIgnorePatterns: ["/node_modules/(?!(.pnpm|@plussub|p-limit|yocto-queue))"],
       moduleNameMapper,
     },
     onPhone("ios"),
