@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.option,
   },
-  cell: { flexGrow: 1, flexDirection: "column", gap: 0, paddingHorizontal: 2, paddingVertical: 8 },
+  cell: { flexGrow: 1, flexDirection: "column", gap: 0, paddingHorizontal: 4, paddingVertical: 8 },
   tile: { gap: 12, paddingHorizontal: 16, paddingVertical: 14 },
 });

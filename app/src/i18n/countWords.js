@@ -2,6 +2,6 @@
 export function countWords(t, area, counts) {
   const all = Object.entries(counts);
   const some = all.filter(([, count]) => count > 0);
-  const [first, second] = (some.length ? some : all).map(([name, count]) => t(`${area}.${name}`, { count }));
+  const [first, second] = (some.length ? some : all).map(([name, count]) => t(`${area}.${name}`, { count }).replace(" ", "\u00a0"));
   return second ? t("study.and", { first, second }) : first;
 }

@@ -40,7 +40,7 @@ export default {
     delete: "Löschen",
     undo: "Rückgängig",
     retry: "Erneut versuchen",
-    loading: "Wird geladen …",
+    loading: "Wird geladen\u00a0…",
     dateOf: "%{label}: Datum",
     timeOf: "%{label}: Uhrzeit",
     today: "Heute",

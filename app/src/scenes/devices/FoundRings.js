@@ -8,7 +8,7 @@ export function FoundRings({ rings, connectingId, onConnect }) {
   const { t } = useWording();
   const describe = (ring) => {
     if (ring.id === connectingId) return t("devices.link.connecting");
-    const signal = ring.rssi === null ? "–" : `${t(`devices.strength.${strengthOf(ring.rssi)}`)} (${ring.rssi} dBm)`;
+    const signal = ring.rssi === null ? "–" : `${t(`devices.strength.${strengthOf(ring.rssi)}`)} (${ring.rssi}\u00a0dBm)`;
     return `${t("devices.signal", { signal })} · ${batteryText(t, ring)}`;
   };
 
