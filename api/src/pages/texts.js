@@ -22,9 +22,9 @@ const en = {
   openApp: "Open the app in this browser",
 
   code: "Code",
-  codeHint: "A course's join code, a study code or a teacher's invitation.",
+  codeHint: "A course code, a study code or a teacher's invitation.",
   name: "Full name",
-  nameHint: "Your courses see this name.",
+  nameHint: "This name is shown in your courses.",
   username: "Username",
   usernameHint: "You sign in with it. Letters, digits and . _ - @ +, without spaces.",
   password: "Password",
@@ -70,9 +70,9 @@ const de = {
   openApp: "App in diesem Browser öffnen",
 
   code: "Code",
-  codeHint: "Der Beitrittscode eines Kurses, ein Studiencode oder eine Einladung für Lehrende.",
+  codeHint: "Ein Kurscode, ein Studiencode oder eine Einladung für Lehrende.",
   name: "Vor- und Nachname",
-  nameHint: "Diesen Namen sehen Ihre Kurse.",
+  nameHint: "Dieser Name erscheint in Ihren Kursen.",
   username: "Benutzername",
   usernameHint: "Damit melden Sie sich an. Buchstaben, Ziffern und . _ - @ +, ohne Leerzeichen.",
   password: "Passwort",

@@ -15,13 +15,13 @@ export const TEXTS = {
     calmTime: ({ low, high }) =>
       `Try planning demanding work ${PARTS.en[low.part]}. Your stress level then averaged ${Math.round(low.mean)} (${low.minutes} minutes), against ${Math.round(high.mean)} ${PARTS.en[high.part]} (${high.minutes} minutes).`,
     longStretches: ({ days, longest }) =>
-      `Try short breaks when you study for long. On ${days} days you recorded two hours or more without a pause or a logged break. The longest stretch was ${longest} minutes.`,
+      `Try short breaks when you study for a long time. On ${days} days you recorded two hours or more without a pause or a logged break. The longest stretch was ${longest} minutes.`,
     pleasantActivity: ({ low, high }) =>
       `Consider what suits you ${ACTIVITIES.en[high.activity]}, and try it elsewhere too. Your mood there averaged ${oneDecimal(high.mean, "en")} of 5 (${high.entries} entries), against ${oneDecimal(low.mean, "en")} ${ACTIVITIES.en[low.activity]} (${low.entries} entries).`,
   },
   de: {
     calmTime: ({ low, high }) =>
-      `Planen Sie Anspruchsvolles versuchsweise ${PARTS.de[low.part]}. Ihr Stresslevel lag dann im Mittel bei ${Math.round(low.mean)} (${low.minutes} Minuten), ${PARTS.de[high.part]} bei ${Math.round(high.mean)} (${high.minutes} Minuten).`,
+      `Planen Sie Anspruchsvolles versuchsweise ${PARTS.de[low.part]}. Ihr Stresswert lag dann im Mittel bei ${Math.round(low.mean)} (${low.minutes} Minuten), ${PARTS.de[high.part]} bei ${Math.round(high.mean)} (${high.minutes} Minuten).`,
     longStretches: ({ days, longest }) =>
       `Probieren Sie kurze Pausen, wenn Sie lange lernen. An ${days} Tagen haben Sie mindestens zwei Stunden ohne Unterbrechung oder eingetragene Pause aufgezeichnet. Am längsten waren es ${longest} Minuten.`,
     pleasantActivity: ({ low, high }) =>

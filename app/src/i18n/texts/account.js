@@ -12,7 +12,7 @@ export default {
     role: "Role",
     roles: { student: "Student", teacher: "Teacher" },
     unsent: { one: "1 post is not sent yet", other: "%{count} posts are not sent yet" },
-    unsentHint: "Stay signed in until everything is sent. You find it under Feedback.",
+    unsentHint: "Stay signed in until everything is sent. You will find it under Feedback.",
     signOutTitle: "Sign out?",
     signOutBody: "Lecture feedback and sync pause until you sign in again.",
     signOutUnsent: "Unsent work stays on this device, and goes out only when you sign in here again. A submission may be late by then.",

@@ -60,6 +60,6 @@ export default {
     delete: "Aufzeichnung löschen",
     deleteTitle: "Diese Aufzeichnung löschen?",
     deleteBody:
-      "Ihre Messwerte werden von diesem Telefon gelöscht. Die Stimmungseinträge bleiben. Eine bereits synchronisierte Kopie bleibt auf dem Server.",
+      "Die Messwerte dieser Aufzeichnung werden vom Telefon gelöscht. Die Stimmungseinträge bleiben. Eine bereits synchronisierte Kopie bleibt auf dem Server.",
   },
 };

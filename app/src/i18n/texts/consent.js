@@ -9,7 +9,7 @@ export default {
       },
       recorded: {
         title: "What is recorded",
-        text: "While you record: your skin conductance, its time and time zone, and a stress level calculated from it. When you log a mood: how you feel, your activity, the kind of place and your note. This is health data. It is no diagnosis.",
+        text: "While you record: your skin conductance, its time and time zone, and a stress level calculated from it. When you log a mood: how you feel, your activity, the kind of place and your note. This is health data. It is not a diagnosis.",
       },
       stored: {
         title: "Where it stays",
@@ -17,11 +17,11 @@ export default {
       },
       ring: {
         title: "The ring's own memory",
-        text: "While the ring measures, it also saves readings in its own memory, even between recordings. The app neither reads nor erases that memory. Disconnect and Forget under Devices stop a connected ring from measuring.",
+        text: "While the ring measures, it also saves readings in its own memory, even between recordings. The app neither reads nor erases that memory. “Disconnect” and “Forget” under Devices stop a connected ring from measuring.",
       },
       withdraw: {
         title: "How to withdraw",
-        text: "At any time and without a reason, under Settings. There you can also export your data, delete it from this phone and have it deleted from the server.",
+        text: "At any time and without giving a reason, under Settings. There you can also export your data, delete it from this phone and have it deleted from the server.",
       },
       contact: { title: "Whom to ask", text: "Your study team answers any questions." },
     },

@@ -9,7 +9,7 @@ export default {
     create: "Create a course",
     createConfirm: "Create",
     name: "Course title",
-    nameHint: "You get a code with which students join.",
+    nameHint: "You get a code that students use to join.",
     nameInvalid: "Enter a title.",
     none: "No courses yet",
     noneText: { student: "Join with the code that your teacher gave you.", teacher: "Create a course, then give its code to your students." },

@@ -12,7 +12,7 @@ export default {
     start: "Export data",
     progress: "Writing files: %{percent}%",
     failed: "The export failed. Check that there is free storage, and try again.",
-    empty: "These days hold nothing to export. Choose other days or include more.",
+    empty: "There is nothing to export for these days. Choose other days or include more.",
     ready: {
       one: "Your file is ready. It holds health data, so share it with care.",
       other: "%{count} files are ready. They hold health data, so share them with care.",

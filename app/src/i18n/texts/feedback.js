@@ -2,7 +2,7 @@ export default {
   en: {
     signInNeeded: "Sign-in is required",
     signInWhy: "Sign in to see your courses, hand in work and ask questions.",
-    offline: "Offline. Your posts are sent later.",
+    offline: "Offline. Posts will be sent later.",
     draftNotSaved: "Your draft can't be saved. Free some storage before you close the app.",
     kinds: { assignment: "Assignment", transcript: "Transcript", comment: "Comment", submission: "Submission" },
     item: {

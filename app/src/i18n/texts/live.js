@@ -1,7 +1,7 @@
 export default {
   en: {
     noRing: "No ring connected",
-    noRingText: "Connect your ring to see your stress and record it.",
+    noRingText: "Connect your ring to see and record your stress level.",
     toDevices: "Connect a ring",
     stress: "Stress now",
     gauge: "Stress now: %{level} out of 100, %{word}. Skin conductance %{eda} µS.",
@@ -47,17 +47,17 @@ export default {
     lastMinutes: "Die letzten 5 Minuten",
     start: "Aufzeichnung starten",
     stop: "Aufzeichnung beenden",
-    running: "Läuft seit %{elapsed} mit %{rate} Hz",
+    running: "Laufzeit %{elapsed} bei %{rate} Hz",
     saved: "Aufzeichnung gespeichert. Sie finden sie unter „Analyse“.",
     learning: "Ihr Bereich wird noch gelernt",
     learningText: "Bis aus den letzten sieben Tagen 10 Minuten vorliegen, wird Stress an einem allgemeinen Bereich gemessen.",
     status: {
-      connecting: { title: "Wird verbunden …", text: "Halten Sie den Ring nah ans Telefon." },
-      reconnecting: { title: "Wird neu verbunden …", text: "Die App versucht es 2 Minuten lang. Alles bisher Aufgezeichnete bleibt erhalten." },
-      calibrating: { title: "Wird kalibriert …", text: "Der Ring braucht etwa eine Minute, bevor er Werte sendet." },
+      connecting: { title: "Wird verbunden\u00a0…", text: "Halten Sie den Ring nah ans Telefon." },
+      reconnecting: { title: "Wird neu verbunden\u00a0…", text: "Die App versucht es 2 Minuten lang. Alles bisher Aufgezeichnete bleibt erhalten." },
+      calibrating: { title: "Wird kalibriert\u00a0…", text: "Der Ring braucht etwa eine Minute, bevor er Werte sendet." },
       "off-finger": { title: "Der Ring ist nicht am Finger", text: "Stecken Sie ihn wieder an. Eine laufende Aufzeichnung bleibt offen." },
       charging: { title: "Der Ring liegt auf dem Ladegerät", text: "Stecken Sie ihn an. Eine laufende Aufzeichnung bleibt offen." },
-      waiting: { title: "Warten auf Werte …", text: "Falls das anhält, prüfen Sie, ob der Ring gut anliegt." },
+      waiting: { title: "Warten auf Werte\u00a0…", text: "Falls das anhält, prüfen Sie, ob der Ring gut anliegt." },
     },
     endedAt: "Die Aufzeichnung endete um %{time}",
     ended: {

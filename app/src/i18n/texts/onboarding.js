@@ -25,7 +25,7 @@ export default {
       bluetooth: "Darf die App Bluetooth nutzen?",
     },
     welcomeTitle: "Willkommen bei der\nEmotion Learning Study",
-    welcome: "Mit dieser App untersucht eine Studie, wie Gefühle das Lernen beeinflussen. Sie verbindet Sie auch mit Ihren Kursen.",
+    welcome: "Mit dieser App untersucht eine Studie, wie Gefühle das Lernen beeinflussen. Die App verbindet Sie auch mit Ihren Kursen.",
     bluetoothTitle: "Vom Ring zum Telefon",
     bluetoothWhy: "Ihr Ring sendet seine Messwerte über Bluetooth. Die App verbindet sich nur mit dem Ring, den Sie auswählen.",
     bluetoothLocation: "Android 11 und älter fragen vor einer Suche auch nach dem Standort. Die App liest ihn nie.",

@@ -10,7 +10,7 @@ export default {
     unreachable: "Der Server antwortet nicht",
     lastLoaded: "Sie sehen den zuletzt geladenen Stand.",
     notLoaded: "Einmal geladene Empfehlungen können Sie auch ohne Verbindung lesen.",
-    disclaimer: "Hinweise zum Lernen aus Ihren eigenen Daten. Sie sind keine Diagnose und kein medizinischer Rat.",
+    disclaimer: "Hinweise zum Lernen aus Ihren eigenen Daten. Das ist keine Diagnose und kein medizinischer Rat.",
   },
   en: {
     title: "Recommendations",

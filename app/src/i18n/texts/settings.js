@@ -53,7 +53,7 @@ export default {
       hint: "Daten auf dem Server bleiben.",
       question: "Alle lokalen Daten löschen?",
       body: "Alle Aufzeichnungen, Stimmungseinträge, Kurse, Exporte und Einstellungen auf diesem Gerät werden gelöscht. Außerdem werden Sie abgemeldet.",
-      unsynced: "Nicht synchronisiert und dann verloren: %{items}.",
+      unsynced: "Nicht synchronisiert und damit endgültig verloren: %{items}.",
       unsent: "Nicht gesendetes Feedback aller Konten auf diesem Gerät geht verloren: %{items}.",
       posts: { one: "1 Beitrag", other: "%{count} Beiträge" },
       drafts: { one: "1 Entwurf", other: "%{count} Entwürfe" },
