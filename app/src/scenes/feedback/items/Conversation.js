@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { Stack } from "@/components/Stack";
 import { useWording } from "@/context/AppearanceContext";
@@ -9,6 +9,17 @@ import { ItemCard } from "./ItemCard";
 const AT_A_TIME = 30;
 const SCREENFUL = 6;
 
+/** How many replies to draw: a screenful more at each frame. A deferred render of all the rest would start over at every keystroke. */
+function useDrawnCount() {
+  const [count, setCount] = useState(SCREENFUL);
+  useEffect(() => {
+    if (count >= AT_A_TIME) return;
+    const frame = requestAnimationFrame(() => setCount(count + SCREENFUL));
+    return () => cancelAnimationFrame(frame);
+  }, [count]);
+  return count < AT_A_TIME ? count : Infinity;
+}
+
 /** The newest `replies` below the item `itemId`. `onReply(comment)` answers one in place; without it, that comment opens. */
 export function Replies({ itemId, replies, onReply }) {
   const { t } = useWording();
@@ -16,9 +27,8 @@ export function Replies({ itemId, replies, onReply }) {
   // Counted from the oldest, so that a new reply pushes none out from under the reader.
   const [skipped, setSkipped] = useState(Math.max(0, replies.length - AT_A_TIME));
   const first = Math.min(skipped, Math.max(0, replies.length - 1));
-  // The rest are drawn once these are on screen.
-  const end = useDeferredValue(Infinity, first + SCREENFUL);
-  const open = ({ courseId, id }) => navigation.push("Item", { courseId, itemId: id });
+  const end = first + useDrawnCount();
+  const open = useCallback(({ courseId, id }) => navigation.push("Item", { courseId, itemId: id }), [navigation]);
 
   if (!replies.length) return null;
   return (
