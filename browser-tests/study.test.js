@@ -126,7 +126,7 @@ for (const language of ["en", "de"]) {
     await inspect(app, "delete-server-data");
     await app.page.getByRole("radio", { name: app.t("study.deletion.all.label") }).click();
     await app.button("study.deletion.next").click();
-    await expect(app.page.getByRole("dialog")).toContainText(/\d (assignment|Aufgabe).* \d Trans[ck]ript.*Introduction to Statistics/i);
+    await expect(app.page.getByRole("dialog")).toContainText(/\d\s(assignment|Aufgabe).* \d\sTrans[ck]ript.*Introduction to Statistics/i);
     await inspect(app, "delete-server-data-teacher");
     await app.confirm("study.deletion.confirm");
     await expect(app.text("study.deletion.done.all")).toBeVisible();
