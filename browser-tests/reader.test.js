@@ -44,6 +44,22 @@ test("in a text at the size limit, search and the strip land exactly, and few ro
   expect(await reading(app).getByTestId("passage").count()).toBeLessThan(50);
 });
 
+test("behind another screen the rows keep their height, which the list measures, and can't be reached", async ({ server, openApp }) => {
+  await classWith(server, unevenPassages(200));
+  const app = await asStudent(openApp);
+  await openReader(app);
+  const row = await passageRow(app, "Part 0.").elementHandle();
+  const { height } = await row.boundingBox();
+  await passageRow(app, "Part 0.").getByRole("button").click();
+  await expect(app.field("feedback.composer.comment")).toBeVisible();
+
+  const behind = await row.evaluate((element) => {
+    element.querySelector("[role=button]").focus();
+    return { height: element.getBoundingClientRect().height, takesFocus: element.contains(document.activeElement) };
+  });
+  expect(behind).toEqual({ height, takesFocus: false });
+});
+
 test("the place is remembered, and a text that was opened can be read and asked about offline", async ({ server, openApp }) => {
   const { course } = await classWith(server, unevenPassages(200));
   await course.post(course.teacher, transcriptOf(unevenPassages(2), { title: "Week 4" }));

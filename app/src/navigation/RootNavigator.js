@@ -5,14 +5,16 @@ import { useColors, useWording } from "@/context/AppearanceContext";
 import { useServices } from "@/context/ServicesContext";
 import { hasConsent } from "@/entities/settings";
 import { useSettings } from "@/hooks/useStore";
+import { COVERED_SCREENS } from "@/platform/coveredScreens";
 import { historyFrom } from "@/platform/history";
 import { OnboardingScreen } from "@/scenes/onboarding/OnboardingScreen";
+import { screenLayout } from "./screenLayout";
 import { STACK_SCREENS } from "./screens";
 import { Tabs } from "./Tabs";
 
 const Stack = createStackNavigator();
 // The swipe back of iOS would otherwise begin up to 50 points in, and take a slider's drag from its left end.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, gestureResponseDistance: 20 };
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, gestureResponseDistance: 20, ...COVERED_SCREENS.options };
 const HISTORY = historyFrom("Tabs");
 
 export function RootNavigator() {
@@ -28,7 +30,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} linking={HISTORY} documentTitle={{ formatter: () => t("common.appName") }}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
         {settings.onboardedAt === null ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (

@@ -1,20 +1,10 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
-import { useIsFocused } from "@react-navigation/native";
-import { View } from "react-native";
 import { useServices } from "@/context/ServicesContext";
+import { screenLayout } from "./screenLayout";
 import { TABS } from "./screens";
 import { TabBar } from "./TabBar";
 
 const Tab = createMaterialTopTabNavigator();
-
-/** Keeps a browser's Tab key out of the tabs that lie off the screen. */
-function WhileInFront({ children }) {
-  return (
-    <View inert={!useIsFocused()} style={{ flex: 1 }}>
-      {children}
-    </View>
-  );
-}
 
 export function Tabs({ firstTab }) {
   const { environment } = useServices();
@@ -25,7 +15,7 @@ export function Tabs({ firstTab }) {
       initialRouteName={firstTab}
       tabBarPosition="bottom"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <WhileInFront>{children}</WhileInFront>}
+      screenLayout={screenLayout}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >
       {tabs.map(({ name, component, icon }) => (

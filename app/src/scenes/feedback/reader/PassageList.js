@@ -1,7 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { useWording } from "@/context/AppearanceContext";
 import { PassageRow } from "./PassageRow";
@@ -20,21 +18,19 @@ async function land(list, { id, depth }) {
   await list.scrollIndexIntoView({ index, itemOffset, itemLength: 2 * AROUND_A_HIT, animated: false });
 }
 
-function scrollFor(passages, anchor) {
-  const index = passages.findIndex(({ id }) => id === anchor?.key);
-  return index < 0 ? undefined : { index, viewOffset: anchor.offset };
-}
-
 function renderRow({ item, index, extraData: { counts, hits, terms, markedId, ...shared } }) {
   const own = { count: counts.get(item.id) ?? 0, terms: hits.has(index) ? terms : null, marked: item.id === markedId };
   return <PassageRow passage={item} index={index} {...shared} {...own} />;
 }
 
-function List({ passages, firstAnchor, lastSeenRef, jump, header, onPlace, line, stress, counts, search, onOpen }) {
+/**
+ * The passages, of which only those near the screen are drawn. It opens at `index`, and moves to each new `jump`:
+ * `{ id, depth }`, where `depth` is how far down the row something must be visible.
+ */
+export function PassageList({ passages, index, jump, header, onPlace, line, stress, counts, search, onOpen }) {
   const { t } = useWording();
-  const navigation = useNavigation();
   const list = useRef(null);
-  const [initialScroll] = useState(() => scrollFor(passages, firstAnchor));
+  const [initialScroll] = useState(index > 0 ? { index, viewOffset } : undefined);
   const [ready, setReady] = useState(false);
   const { terms, hits } = search;
   const rows = useMemo(
@@ -43,19 +39,12 @@ function List({ passages, firstAnchor, lastSeenRef, jump, header, onPlace, line,
   );
 
   useEffect(() => {
-    if (!jump || !ready || jump === lastSeenRef.current.jump) return;
-    lastSeenRef.current = { jump, anchor: { key: jump.id, offset: viewOffset } };
-    land(list.current, jump);
-  }, [jump, ready, lastSeenRef]);
-
-  function noteAnchor() {
-    if (ready && navigation.isFocused())
-      lastSeenRef.current.anchor = list.current.anchorVisibleContent({ hold: false }) ?? lastSeenRef.current.anchor;
-  }
+    if (jump && ready) land(list.current, jump);
+  }, [jump, ready]);
 
   // The last passages never reach the top, so the one jumped to counts for as long as it shows.
   function reportPlace({ key }) {
-    if (!ready || !navigation.isFocused()) return;
+    if (!ready) return;
     const { start, end, indexByKey } = list.current.getState();
     const jumpedTo = jump ? indexByKey(jump.id) : -1;
     onPlace(jumpedTo >= start && jumpedTo <= end ? jump.id : key);
@@ -80,7 +69,6 @@ function List({ passages, firstAnchor, lastSeenRef, jump, header, onPlace, line,
       maintainVisibleContentPosition
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onScroll={noteAnchor}
       onLoad={() => setReady(true)}
       onFirstVisibleItemChanged={reportPlace}
       ListHeaderComponent={header}
@@ -90,26 +78,5 @@ function List({ passages, firstAnchor, lastSeenRef, jump, header, onPlace, line,
         </Text>
       }
     />
-  );
-}
-
-/**
- * The passages, of which only those near the screen are drawn. It opens at `index`, and moves to each new `jump`:
- * `{ id, depth }`, where `depth` is how far down the row something must be visible.
- */
-export function PassageList({ index, ...list }) {
-  // What the list starts from, or null while it is away.
-  const [start, setStart] = useState({ anchor: index > 0 ? { key: list.passages[index].id, offset: viewOffset } : null });
-  const lastSeenRef = useRef({ ...start, jump: null });
-
-  // A browser collapses a screen behind another, and its rows with it. The list then starts afresh where it was.
-  function onLayout({ nativeEvent }) {
-    setStart(nativeEvent.layout.width === 0 ? null : (start ?? { anchor: lastSeenRef.current.anchor }));
-  }
-
-  return (
-    <View style={{ flex: 1 }} onLayout={onLayout}>
-      {start ? <List firstAnchor={start.anchor} lastSeenRef={lastSeenRef} {...list} /> : null}
-    </View>
   );
 }
