@@ -1,5 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
+import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
+import { ScreenFailure } from "@/components/ScreenFailure";
 import { COVERED_SCREENS } from "@/platform/coveredScreens";
 
 /** Keeps a browser's Tab key out of the screens that lie behind or beside the one in front. */
@@ -12,5 +14,9 @@ function WhileInFront({ children }) {
   );
 }
 
-/** Surrounds every screen of the stack and of the tabs. */
-export const screenLayout = ({ children }) => <WhileInFront>{children}</WhileInFront>;
+/** Surrounds every screen of the stack and of the tabs. Uncaught, a screen's error would end the app, and a recording with it. */
+export const screenLayout = ({ children }) => (
+  <WhileInFront>
+    <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>
+  </WhileInFront>
+);

@@ -22,6 +22,7 @@ export default {
     actionFailed: "That didn't work, and nothing was changed. Check that the phone has free storage, then try again.",
     discard: { title: "Discard your changes?", body: "What you entered here is not saved yet.", confirm: "Discard", keep: "Keep editing" },
     tabs: { Live: "Live", Analysis: "Analysis", Feedback: "Feedback", Devices: "Devices", Settings: "Settings" },
+    screenFailure: { title: "This screen could not be shown", text: "All that was saved is still there, and a running recording goes on." },
     startup: {
       title: "The app can't open its data",
       SecondTabError: "It is already open in another tab. Close that tab and reload this one.",
@@ -52,6 +53,10 @@ export default {
     actionFailed: "Das hat nicht geklappt, und es wurde nichts geändert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.",
     discard: { title: "Änderungen verwerfen?", body: "Ihre Eingaben sind noch nicht gespeichert.", confirm: "Verwerfen", keep: "Weiter bearbeiten" },
     tabs: { Live: "Live", Analysis: "Analyse", Feedback: "Feedback", Devices: "Geräte", Settings: "Einstellungen" },
+    screenFailure: {
+      title: "Diese Ansicht lässt sich nicht anzeigen",
+      text: "Alles Gespeicherte ist noch da, und eine laufende Aufzeichnung geht weiter.",
+    },
     startup: {
       title: "Die App kann ihre Daten nicht öffnen",
       SecondTabError: "Sie ist schon in einem anderen Tab geöffnet. Schließen Sie ihn und laden Sie diese Seite neu.",
