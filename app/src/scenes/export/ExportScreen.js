@@ -16,10 +16,15 @@ import { ExportedFiles } from "./ExportedFiles";
 
 const FORMATS = ["csv", "json"].map((value) => ({ value, label: value.toUpperCase() }));
 
+function Progress() {
+  const { t } = useWording();
+  return <Text center>{t("export.progress", useStore(useServices().exporter.progress))}</Text>;
+}
+
 export function ExportScreen() {
   const { t } = useWording();
   const { clock, exporter } = useServices();
-  const { status, progress, outputs } = useStore(exporter);
+  const { status, outputs } = useStore(exporter);
   const [request, setRequest] = useState(() => {
     const today = dateOf(clock.now());
     return { firstDate: addDays(today, -6), lastDate: today, format: "csv", include: { samples: true, mood: true, sessions: true } };
@@ -46,7 +51,7 @@ export function ExportScreen() {
 
   const footer = (
     <>
-      {status === "running" && <Text center>{t("export.progress", { percent: Math.floor(100 * progress) })}</Text>}
+      {status === "running" && <Progress />}
       {status === "failed" && <Notice tone="error" text={t("export.failed")} />}
       {status === "done" && <Notice text={t("export.empty")} />}
       {status === "running" ? (

@@ -93,6 +93,15 @@ test("exactly 1,000,000 rows make one file, and one more makes two", async () =>
   expect(JSON.parse(second)).toEqual({ sessions: [], samples: [expect.objectContaining({ eda_us: 3 })], mood: [] });
 }, 120_000);
 
+test("the file grows while the progress rises to 100 %", async () => {
+  const steps = [];
+  const { db, disk, texts, exporter } = await setUp(() => steps.push({ ...exporter.progress.get(), written: [...disk.values()][0].length }));
+  await storeSession(db, { startedAt: midnight, minutes: 36, rateHz: 10, microS: () => 2 });
+  const [text] = await texts({ include: { samples: true } });
+  expect(steps.map(({ percent }) => percent)).toEqual([25, 50, 75, 100, 100]);
+  for (const { percent, written } of steps) expect((text.length * percent) / 100 - written).toBeLessThan(320_000);
+});
+
 test("a cancelled or failed export leaves no file", async () => {
   const pause = jest.fn();
   const { db, texts, exporter } = await setUp(pause);
