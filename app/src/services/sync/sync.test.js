@@ -151,9 +151,13 @@ test("a recording syncs after 15 minutes although timers are frozen", async () =
   expect((await phone.study.countServerData()).samples).toBeGreaterThan(8500);
 });
 
-test("after a refused refresh and a new sign-in, everything uploads once", async () => {
+test("after an expired refresh token and a new sign-in, everything uploads once", async () => {
   const phone = await phoneWithData();
-  await server.sql(`DELETE FROM "SignIn" WHERE "userId" = $1::uuid`, phone.user.id);
+  await server.sql(
+    `UPDATE "TokenPair" SET "issuedAt" = now() - interval '91 days', "accessExpiresAt" = now() - interval '90 days'
+     WHERE "signInId" IN (SELECT id FROM "SignIn" WHERE "userId" = $1::uuid)`,
+    phone.user.id,
+  );
   await phone.switch(ON);
   expect(phone.account.get()).toEqual({ user: null, expired: true });
   await phone.signIn(await server.createUser({ username: phone.user.username }));
