@@ -11,7 +11,7 @@ export const audiencesOf = (viewer) => (viewer.role === "teacher" ? [TEACHERS] :
 
 export const membershipKey = (courseId, userId) => ({ courseId_userId: { courseId, userId } });
 
-export async function findViewer(db, courseId, userId) {
+async function findViewer(db, courseId, userId) {
   const [membership] = await db.$queryRaw`
     SELECT role, (SELECT "erasedAt" FROM "FeedbackErasure" WHERE "userId" = ${userId}::uuid) AS "erasedAt"
     FROM "Membership" WHERE "courseId" = ${courseId}::uuid AND "userId" = ${userId}::uuid AND status = 'active'`;

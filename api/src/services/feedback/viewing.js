@@ -94,7 +94,7 @@ export async function viewItems(db, viewer, ids) {
   return rows.map((row) => present(row, viewer));
 }
 
-export const findItem = async (db, viewer, id) => (await viewItems(db, viewer, [id]))[0] ?? null;
+const findItem = async (db, viewer, id) => (await viewItems(db, viewer, [id]))[0] ?? null;
 
 /** An item that the viewer may not see is refused exactly like one that never existed. */
 export async function requireItem(db, viewer, id, code = "item_not_found") {
