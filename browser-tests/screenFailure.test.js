@@ -18,6 +18,7 @@ for (const language of ["en", "de"]) {
     await app.page.evaluate(breakNumbers);
     await expect(app.text("common.screenFailure.title")).toBeVisible();
     await inspect(app, "screen-failure");
+    expect(app.errors.splice(0)).toContainEqual(expect.stringMatching(/format is not a function/));
     await app.openTab("Feedback");
     await expect(app.button("account.signIn")).toBeVisible();
 

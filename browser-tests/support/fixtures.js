@@ -15,18 +15,19 @@ export const test = base.extend({
     await server.stop();
   },
 
-  /** Opens the app for one more person, past onboarding unless `onboard` is false. An uncaught error in the page fails the test. */
+  /** Opens the app for one more person, past onboarding unless `onboard` is false. Whatever is left in its `errors` fails the test. */
   openApp: async ({ browser, server, demo }, use) => {
     const apps = [];
-    const errors = [];
     await use(async ({ onboard = true, takePart = true, ...options } = {}) => {
-      const app = await launchApp(browser, server.url, options);
+      const app = { ...(await launchApp(browser, server.url, options)), errors: [] };
       apps.push(app);
-      app.page.on("pageerror", (error) => errors.push(error.stack));
+      app.page.on("pageerror", (error) => app.errors.push(error.stack));
+      // An error that a screen's boundary catches is only logged.
+      app.page.on("console", (message) => message.type() === "error" && /\n\s+at /.test(message.text()) && app.errors.push(message.text()));
       if (onboard) await finishOnboarding(app, demo ? takePart : null);
       return app;
     });
     await Promise.all(apps.map(({ page }) => page.context().close()));
-    expect(errors).toEqual([]);
+    expect(apps.flatMap(({ errors }) => errors)).toEqual([]);
   },
 });
