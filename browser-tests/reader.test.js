@@ -44,6 +44,14 @@ test("in a text at the size limit, search and the strip land exactly, and few ro
   expect(await reading(app).getByTestId("passage").count()).toBeLessThan(50);
 });
 
+test("on a laptop, the opening stands in the text's column", async ({ server, openApp }) => {
+  await classWith(server, unevenPassages(3));
+  const app = await enterCourse(openApp, "Demo Student 1", TEST_COURSE, { width: 1280 });
+  await openReader(app);
+  const leftOf = async (text) => (await text.boundingBox()).x;
+  expect(await leftOf(app.text("reader.hint"))).toBe(await leftOf(app.words(/^Part 0\.$/)));
+});
+
 test("behind another screen the rows keep their height, which the list measures, and can't be reached", async ({ server, openApp }) => {
   await classWith(server, unevenPassages(200));
   const app = await asStudent(openApp);

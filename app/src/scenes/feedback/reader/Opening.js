@@ -17,8 +17,9 @@ export function Opening({ item, passageCount, lacksRecording }) {
     item.durationMs ? format.duration(item.durationMs / MINUTE_MS) : t("reader.passages", { count: passageCount }),
   ];
 
+  // On the web the list's header is no flex box, so only margins centre it.
   return (
-    <Stack gap={8} style={[COLUMN, { padding: GUTTER, paddingBottom: 4 }]}>
+    <Stack gap={8} style={[COLUMN, { marginHorizontal: "auto", padding: GUTTER, paddingBottom: 4 }]}>
       <Text variant="label">{facts.filter(Boolean).join(" · ")}</Text>
       {item.body ? <Text selectable>{item.body}</Text> : null}
       <Text variant="secondary">{t("reader.hint")}</Text>
