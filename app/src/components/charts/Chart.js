@@ -37,8 +37,7 @@ export function Chart({ title, summary, x, y, legend = [], height = 220, childre
         accessible
         role="img"
         aria-label={`${title}. ${summary}`}
-        // A screen behind another measures 0 in a browser.
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height, overflow: "hidden", borderRadius: RADIUS.option, backgroundColor: colors.background }}
       >
         {width > 0 && (

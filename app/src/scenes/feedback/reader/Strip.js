@@ -51,8 +51,7 @@ export function Strip({ line, index, placeText, marks = [], onJump, draw }) {
       value={index}
       valueText={placeText}
       onChange={onJump}
-      // A screen behind another measures 0 in a browser.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ height: TARGET, cursor: "pointer" }}
       {...dragging}
     >
