@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
@@ -28,7 +29,7 @@ export function StateTags({ row }) {
   );
 }
 
-export function RosterRow({ row, onOpen, onExtend }) {
+export const RosterRow = memo(function RosterRow({ row, onOpen, onExtend }) {
   const { t } = useWording();
   const moment = useMoment();
   return (
@@ -43,4 +44,4 @@ export function RosterRow({ row, onOpen, onExtend }) {
       )}
     </Card>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { ROSTER_FILTERS } from "@els/core/feedback/roster";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ColumnList } from "@/components/ColumnList";
@@ -60,7 +60,10 @@ function Roster({ courseId, itemId }) {
   const search = usePeopleSearch(useMemo(() => rows?.filter(ROSTER_FILTERS[filter]), [rows, filter]));
   const filters = counts && Object.keys(ROSTER_FILTERS).map((value) => ({ value, label: t(`teaching.filters.${value}`, { number: counts[value] }) }));
   // The order is fixed here, because a reply takes a student out of "not yet answered".
-  const review = ({ userId }) => navigation.navigate("Review", { courseId, itemId, studentId: userId, queue: search.found.map((row) => row.userId) });
+  const review = useCallback(
+    ({ userId }) => navigation.navigate("Review", { courseId, itemId, studentId: userId, queue: search.found.map((row) => row.userId) }),
+    [navigation, courseId, itemId, search.found],
+  );
 
   const header = (
     <>
